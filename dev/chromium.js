@@ -1,0 +1,11 @@
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+// Playwright's launch options for the Chromium named by CHROMIUM_PATH, or else the one on PATH.
+export function chromiumOptions(extraArgs = []) {
+    const executablePath =
+        process.env.CHROMIUM_PATH ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    if (!executablePath) throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
+    return { executablePath, args: ['--disable-quic', ...extraArgs] };
+}
