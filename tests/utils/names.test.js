@@ -1,0 +1,31 @@
+import { cleanName, nameKey, nameProblem } from '../../utils/names';
+
+test.each([
+    ['Hall', ' hall '],
+    ['Küche', 'KÜCHE'],
+    ['Küche', 'Ku\u0308che'],
+    ['Straße', 'STRASSE'],
+    ['ΟΔΟΣ', 'οδοσ'],
+    ['Room 1', 'room\u00a0 1'],
+])('"%s" and "%s" are the same name', (first, second) => {
+    expect(nameKey(first)).toBe(nameKey(second));
+});
+
+test('a name is kept on one line', () => {
+    expect(cleanName(' Plant\r\nroom\t')).toBe('Plant room');
+});
+
+test.each([
+    ['   ', 'Enter a name'],
+    ['x'.repeat(41), 'A name has at most 40 characters'],
+    ['HALL', 'Hall is already the name of address 7'],
+    ['loft', 'Loft is the name of a device that is no longer bonded'],
+    ['🌡'.repeat(40), null],
+])('the problem with the name "%s" is: %s', (name, problem) => {
+    expect(
+        nameProblem(name, [
+            { name: 'Hall', address: 7 },
+            { name: 'Loft', address: null },
+        ]),
+    ).toBe(problem);
+});

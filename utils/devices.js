@@ -1,0 +1,40 @@
+import { LAST_ADDRESS } from '../constants/limits';
+import { nameKey } from './names';
+
+const SHORTEST_ID_SEARCH = 3;
+
+export function isBonded(device) {
+    return device.address !== null;
+}
+
+// True until the device has first told us its sensors and outputs.
+export function isUnread(device) {
+    return device.needsEnumeration && device.sensors.length === 0 && device.outputs.length === 0;
+}
+
+// Devices that are no longer bonded come last.
+export function byAddress(first, second) {
+    const place = (device) => device.address ?? LAST_ADDRESS + 1;
+    return place(first) - place(second);
+}
+
+// When the newest value on the device was read, or null if none was.
+export function valuesReadAt(device) {
+    return Math.max(0, ...device.sensors.map((sensor) => sensor.lastReadAt)) || device.lastSeenAt;
+}
+
+// One or two digits mean an address or part of a name: nearly every ID would match them too.
+export function searchDevices(devices, text) {
+    const query = nameKey(text);
+    if (query === '') return devices;
+
+    const idPart = query.replace(/^0x/, '').toUpperCase();
+    return devices.filter(
+        (device) =>
+            (/^\d+$/.test(query) && device.address === Number(query)) ||
+            (idPart.length >= SHORTEST_ID_SEARCH && device.hwId.includes(idPart)) ||
+            nameKey(
+                query.length < SHORTEST_ID_SEARCH ? device.name.replace(device.hwId, '') : device.name,
+            ).includes(query),
+    );
+}
