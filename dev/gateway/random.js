@@ -1,0 +1,13 @@
+import seedrandom from 'seedrandom';
+
+// The same seed always gives the same building.
+export function createRandom(seed) {
+    const fraction = seedrandom(String(seed));
+    const between = (min, max) => min + Math.floor(fraction() * (max - min + 1));
+    return {
+        fraction,
+        between,
+        pick: (items) => items[between(0, items.length - 1)],
+        hex: (length) => Array.from({ length }, () => between(0, 15).toString(16).toUpperCase()).join(''),
+    };
+}
