@@ -1,0 +1,19 @@
+const NEVER_ASKED = { askedAt: 0, failures: 0, radioMs: 0 };
+
+// What happened when each device was last asked for its values. It paces the background reads.
+export function createAttempts() {
+    const byDevice = new Map();
+
+    const of = (id) => byDevice.get(id) ?? NEVER_ASKED;
+    const update = (id, fields) => byDevice.set(id, { ...of(id), ...fields });
+
+    return {
+        of,
+        keepsFailing: (id) => of(id).failures >= 2,
+        noteAsked: (id) => update(id, { askedAt: Date.now() }),
+        noteAnswered: (id) => update(id, { failures: 0, radioMs: Date.now() - of(id).askedAt }),
+        noteFailed: (id) =>
+            update(id, { failures: of(id).failures + 1, radioMs: Date.now() - of(id).askedAt }),
+        noteSeen: (id) => update(id, { failures: 0 }),
+    };
+}

@@ -1,0 +1,63 @@
+import { GatewayError } from '../gateway/errors';
+
+const CHECK_AGAIN_MS = 500;
+
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+// The one way for a change to travel: command, then `status`, then reconcile. Nothing is sent twice.
+export function createChanges({ link, store }) {
+    let commandsStarted = 0;
+    let commandsEnded = 0;
+
+    // Call as a `status` goes out. The function it returns says whether the phone has had no command
+    // of its own under way since, which the gateway's `changing` could have missed.
+    function watchForCommands() {
+        const endedBefore = commandsEnded;
+        return () => commandsStarted === endedBefore;
+    }
+
+    async function sendCommand(gateway, { intend, send }) {
+        commandsStarted += 1;
+        try {
+            await intend?.();
+            return { reply: await send(gateway) };
+        } catch (error) {
+            return { error };
+        } finally {
+            commandsEnded += 1;
+        }
+    }
+
+    // Waits for as long as it takes, through reconnects too.
+    async function learnOutcome({ mustSettle, onChecking }) {
+        const isConclusive = (status) => !(mustSettle && status.changing);
+        const ask = (options) => link.refresh(options).then(isConclusive, () => false);
+
+        if (mustSettle) onChecking?.();
+        if (await ask()) return;
+        if (!mustSettle) onChecking?.();
+        do {
+            if (store.getState().link.state === 'closed') throw new GatewayError('dropped');
+            await pause(CHECK_AGAIN_MS);
+        } while (!(await ask({ quiet: true })));
+    }
+
+    // Resolves once the change is in the store: with the reply, or with undefined if that was lost.
+    //
+    //   intend()       optional; stores what reconcile should do if the command works
+    //   send(gateway)  sends the command, when the radio is free
+    //   happened()     says from the store whether a command that was not confirmed worked after all
+    //   onChecking()   optional; called if the outcome is unknown and the gateway is being asked
+    function change({ intend, send, happened, onChecking }) {
+        // The radio is held to the end, so whatever waits behind this sees the new addresses.
+        return link.onRadio(async (gateway) => {
+            const { reply, error } = await sendCommand(gateway, { intend, send });
+            await learnOutcome({ mustSettle: Boolean(error?.outcomeUnknown), onChecking });
+
+            if (!error || happened()) return reply;
+            throw error.outcomeUnknown ? new GatewayError('notCarriedOut') : error;
+        });
+    }
+
+    return { change, watchForCommands };
+}

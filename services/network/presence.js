@@ -1,0 +1,49 @@
+import { markOffline, markOnline, markSeen } from '../database/devices';
+import { bondedDevices, deviceAt } from './store';
+
+const INTERVALS_UNTIL_OFFLINE = 3;
+
+// Keeps each device's `online`, `lastSeenAt` and `rssi` current.
+export function createPresence({ store, records, attempts, rounds }) {
+    // Events can come fifty times a second, so they wait here and are saved together.
+    const sightings = new Map();
+
+    function noteSighting({ address, rssi }) {
+        const device = deviceAt(store, address);
+        if (!device) return;
+        sightings.set(device.id, { id: device.id, seenAt: Date.now(), rssi });
+        attempts.noteSeen(device.id);
+    }
+
+    function onlineTimeoutMs() {
+        const { onlineTimeoutSec } = store.getState().record;
+        return onlineTimeoutSec === null
+            ? INTERVALS_UNTIL_OFFLINE * rounds.intervalInForceMs()
+            : onlineTimeoutSec * 1000;
+    }
+
+    function findOutdated() {
+        const seenSince = Date.now() - onlineTimeoutMs();
+        const isOnline = (device) => device.lastSeenAt !== null && device.lastSeenAt >= seenSince;
+        return bondedDevices(store).filter((device) => device.online !== isOnline(device));
+    }
+
+    async function save() {
+        if (sightings.size === 0 && findOutdated().length === 0) return;
+
+        const seen = [...sightings.values()];
+        sightings.clear();
+        await records.saveDevices(async (sql) => {
+            const outdated = findOutdated();
+            const idsShownAs = (online) =>
+                outdated.filter((device) => device.online === online).map(({ id }) => id);
+            return [
+                ...(await markOffline(sql, idsShownAs(true))),
+                ...(await markOnline(sql, idsShownAs(false))),
+                ...(await markSeen(sql, seen)),
+            ];
+        });
+    }
+
+    return { noteSighting, save };
+}
