@@ -1,0 +1,91 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { palette, sizes, spacing } from '../constants/theme';
+import useIsWide from '../hooks/useIsWide';
+import BackButton from './BackButton';
+import Fill from './Fill';
+import Glow from './Glow';
+import Row from './Row';
+import ThemedText from './ThemedText';
+
+// The frame of every screen.
+//
+//   left, title, right  the header row; `left` is a back button unless given
+//   footer              pinned above the safe area and the keyboard
+//   scrolls             false when the content is a list that scrolls itself, and so sets its own gutter
+//   fullWidth           true to use all of a wide screen, rather than a centred column
+export default function Screen({
+    left = <BackButton />,
+    title,
+    right,
+    footer,
+    scrolls = true,
+    fullWidth,
+    onScroll,
+    children,
+}) {
+    const insets = useSafeAreaInsets();
+    const isWide = useIsWide();
+    const safeArea = {
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+    };
+
+    return (
+        // The keyboard covers the bottom inset, so that much less room is needed.
+        <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={-insets.bottom}
+            style={styles.ground}
+        >
+            {!isWide && <Glow />}
+            <Fill style={[safeArea, !fullWidth && styles.column]}>
+                <Row gap={spacing.sm} style={styles.header}>
+                    <Row gap={spacing.sm} style={styles.side}>
+                        {left}
+                    </Row>
+                    {Boolean(title) && (
+                        <ThemedText type="label" role="heading" numberOfLines={1} style={styles.title}>
+                            {title}
+                        </ThemedText>
+                    )}
+                    <Row gap={spacing.sm} style={[styles.side, styles.right]}>
+                        {right}
+                    </Row>
+                </Row>
+                {scrolls ? (
+                    <ScrollView
+                        contentContainerStyle={styles.content}
+                        keyboardShouldPersistTaps="handled"
+                        onScroll={onScroll}
+                        scrollEventThrottle={100}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    <Fill>{children}</Fill>
+                )}
+                {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+            </Fill>
+        </KeyboardAvoidingView>
+    );
+}
+
+const styles = StyleSheet.create({
+    ground: { flex: 1, backgroundColor: palette.screen },
+    column: { width: '100%', maxWidth: sizes.formWidth + 2 * spacing.gutter, alignSelf: 'center' },
+    header: { minHeight: sizes.header, marginTop: spacing.xs, paddingHorizontal: spacing.gutter },
+    side: { flex: 1, minWidth: sizes.touch },
+    right: { justifyContent: 'flex-end' },
+    title: { flexShrink: 1 },
+    content: {
+        flexGrow: 1,
+        gap: spacing.md,
+        paddingHorizontal: spacing.gutter,
+        paddingTop: spacing.xs,
+        paddingBottom: spacing.lg,
+    },
+    footer: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+});
