@@ -1,0 +1,22 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { fileURLToPath } from 'node:url';
+import serve from 'serve-handler';
+
+const OPTIONS = {
+    public: fileURLToPath(new URL('preview/dist', import.meta.url)),
+    rewrites: [{ source: '**', destination: '/index.html' }],
+};
+
+// Serves what `npm run preview:export` wrote, on a free loopback port.
+export async function servePreview() {
+    const server = createServer((request, response) => serve(request, response, OPTIONS)).listen(
+        0,
+        '127.0.0.1',
+    );
+    await once(server, 'listening');
+    return {
+        url: `http://127.0.0.1:${server.address().port}`,
+        close: () => server.close().closeAllConnections(),
+    };
+}
