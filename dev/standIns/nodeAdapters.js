@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createAppState } from './appState.js';
+import { createFiles } from './files.js';
 import { openNodeSocket } from './socket.js';
 import { openNodeSqlite } from './sqlite.js';
 import { createWifi } from './wifi.js';
@@ -24,6 +25,7 @@ function createSettings() {
 export function createNodeAdapters(databasePath) {
     return {
         appState: createAppState(),
+        files: createFiles(),
         haptics: createHaptics(),
         newId: randomUUID,
         openSocket: openNodeSocket,
