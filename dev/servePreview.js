@@ -1,10 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { fileURLToPath } from 'node:url';
 import serve from 'serve-handler';
 
 const OPTIONS = {
-    public: fileURLToPath(new URL('preview/dist', import.meta.url)),
+    public: 'dev/preview/dist',
     rewrites: [{ source: '**', destination: '/index.html' }],
 };
 
