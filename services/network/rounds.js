@@ -20,6 +20,7 @@ export function createRounds({ store, attempts, isAutoReadAllowed }) {
         return Math.max(chosenIntervalMs(), radioMs, round ? Date.now() - round.startedAt : 0);
     }
 
+    // A device that was read a moment ago sits the round out. One that keeps failing sits out several.
     function isDue(id) {
         const { askedAt, failures } = attempts.of(id);
         if (!attempts.keepsFailing(id)) return Date.now() - askedAt >= chosenIntervalMs() / 2;
@@ -48,7 +49,9 @@ export function createRounds({ store, attempts, isAutoReadAllowed }) {
 
     function isWorthAsking(device) {
         if (!device || !isBonded(device)) return false;
-        if (isManual() || !attempts.keepsFailing(device.id)) return true;
+        if (isManual()) return true;
+        if (!isDue(device.id)) return false;
+        if (!attempts.keepsFailing(device.id)) return true;
 
         const allowed = Math.max(1, Math.floor(bondedDevices(store).length / DEVICES_PER_FAILED_RETRY));
         return round.askedIds.filter(attempts.keepsFailing).length < allowed;
@@ -56,7 +59,7 @@ export function createRounds({ store, attempts, isAutoReadAllowed }) {
 
     function next() {
         const isTime = Date.now() - lastStartedAt >= chosenIntervalMs();
-        if (!round && isAutoReading() && isTime) start(inReadingOrder().filter(isDue));
+        if (!round && isAutoReading() && isTime) start(inReadingOrder());
         if (round && !isManual() && !isAutoReading()) finish();
         if (!round) return undefined;
 
