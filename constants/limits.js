@@ -12,4 +12,5 @@ export const PORT_RANGE = { min: 1, max: 65535 };
 export const RF_CHANNEL_RANGE = { min: 0, max: 67 };
 export const TX_POWER_RANGE = { min: 0, max: 7 };
 export const INTERVAL_SEC_RANGE = { min: 10, max: 3600 };
+export const ONLINE_TIMEOUT_SEC_RANGE = { min: 10, max: 86_400 };
 export const LOG_RETENTION_DAYS_RANGE = { min: 1, max: 30 };

@@ -1,6 +1,7 @@
 import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 import { openDatabase } from './database/database';
+import { startHousekeeping } from './housekeeping';
 import { openNetwork } from './network/network';
 import { createToasts } from './toasts';
 
@@ -36,6 +37,7 @@ export async function startApp(adapters) {
 
     const lastNetworkId = await adapters.settings.getItem(LAST_NETWORK_KEY);
     if (lastNetworkId) await open(lastNetworkId);
+    const housekeeping = startHousekeeping({ database, reportError: toasts.showBackgroundError });
 
     return {
         adapters,
@@ -45,7 +47,7 @@ export async function startApp(adapters) {
         openNetwork: (networkId) => switches.add(() => open(networkId)),
         closeNetwork: () => switches.add(close),
         async stop() {
-            await switches.add(close);
+            await Promise.all([housekeeping.stop(), switches.add(close)]);
             await database.close();
         },
     };

@@ -3,12 +3,21 @@ import { deviceAt } from './store';
 
 // Collects the link's traffic while logging is on, and saves it in batches.
 export function createLogWriter({ database, store }) {
+    // The hwId that each command last went to. The radio carries one request at a time.
+    const lastAsked = new Map();
     let unsaved = [];
 
+    // Addresses move, so an entry remembers which device it was about. A reply is about the device that
+    // was asked, which may have left the address by the time the reply comes.
+    function hwIdFor({ direction, command, address }) {
+        if (direction === 'in' && lastAsked.has(command)) return lastAsked.get(command);
+        return deviceAt(store, address)?.hwId ?? null;
+    }
+
     function note(entry) {
-        if (!store.getState().record.loggingOn) return;
-        // Addresses move, so the entry remembers which device it was about.
-        unsaved.push({ ...entry, hwId: deviceAt(store, entry.address)?.hwId ?? null });
+        const hwId = hwIdFor(entry);
+        if (entry.direction === 'out') lastAsked.set(entry.command, hwId);
+        if (store.getState().record.loggingOn) unsaved.push({ ...entry, hwId });
     }
 
     async function save() {

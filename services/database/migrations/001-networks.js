@@ -59,8 +59,8 @@ export default `
         UNIQUE (deviceId, "index")
     );
 
-    -- No foreign key: a cascade through millions of rows would freeze the app. Pruning removes the
-    -- readings of deleted sensors, one sensor at a time.
+    -- No foreign key: a cascade through millions of rows would freeze the app. Housekeeping removes
+    -- the readings of deleted sensors in short steps.
     CREATE TABLE readings (
         sensorKey INTEGER NOT NULL,
         readAt INTEGER NOT NULL,
@@ -68,8 +68,13 @@ export default `
         PRIMARY KEY (sensorKey, readAt)
     ) WITHOUT ROWID;
 
+    -- Sensors that are gone, but whose readings may not be. The trigger fires on a cascade too.
+    CREATE TABLE deletedSensors (key INTEGER PRIMARY KEY);
+    CREATE TRIGGER sensorDeleted AFTER DELETE ON sensors
+    BEGIN INSERT INTO deletedSensors VALUES (OLD.key); END;
+
     CREATE TABLE logEntries (
-        id INTEGER PRIMARY KEY,
+        id INTEGER PRIMARY KEY AUTOINCREMENT, -- never reused, so a higher id is always a later entry
         networkId TEXT NOT NULL REFERENCES networks ON DELETE CASCADE,
         at INTEGER NOT NULL,
         direction TEXT NOT NULL,
@@ -81,5 +86,14 @@ export default `
         payloadHex TEXT NOT NULL,
         json TEXT NOT NULL
     );
-    CREATE INDEX logEntriesByNetwork ON logEntries (networkId)
+    -- Filtering and pruning find all they need here, and never read the payloads.
+    CREATE INDEX logEntriesByNetwork ON logEntries (networkId, id, at, hwId, direction, status);
+
+    -- One row. The cap is checked on every write, and COUNT(*) would walk the whole log each time.
+    CREATE TABLE logSize (entries INTEGER NOT NULL);
+    INSERT INTO logSize VALUES (0);
+    CREATE TRIGGER logEntryAdded AFTER INSERT ON logEntries
+    BEGIN UPDATE logSize SET entries = entries + 1; END;
+    CREATE TRIGGER logEntryDeleted AFTER DELETE ON logEntries
+    BEGIN UPDATE logSize SET entries = entries - 1; END
 `;
