@@ -4,6 +4,7 @@ import { carriesKey } from './frames';
 
 // Enough for the `status` of a full network. It bounds what a chatty gateway can make the phone store.
 const MAX_LOGGED_CHARACTERS = 16_000;
+const AS_LONG_AS_A_KEY = /[0-9a-f](?:[ :-]?[0-9a-f]){31,999}/gi;
 
 function entry({ at = Date.now(), address = null, payloadHex = '', json = '', ...fields }) {
     return {
@@ -58,7 +59,8 @@ export function nodeSeenEntry(event, frame) {
     });
 }
 
+// Even before this link has carried a key, the gateway may repeat one from an earlier link or another phone.
 export function unmatchedEntry(frame, { keyWasSent }) {
-    const json = keyWasSent ? '' : (frame.text ?? '');
+    const json = keyWasSent ? '' : (frame.text ?? '').replace(AS_LONG_AS_A_KEY, '[hidden]');
     return entry({ command: 'unmatched', json, direction: 'in', status: 'error', length: frame.length });
 }

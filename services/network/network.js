@@ -100,6 +100,8 @@ function runNetwork(store, { database, adapters, reportError }) {
         id: networkId,
         store,
         database,
+        newId: adapters.newId,
+        reportError,
         findDevice: (id) => findDevice(store, id),
         deviceAt: (address) => deviceAt(store, address),
         deviceToAddress: (id) => deviceToAddress(store, id),

@@ -1,5 +1,6 @@
 import { isBonded } from '../../utils/devices';
 import { defaultDeviceName } from '../../utils/names';
+import { fulfilStoredNames } from '../bonding/storedNames';
 import {
     deleteDevices,
     insertDevices,
@@ -39,5 +40,6 @@ export async function reconcile(sql, { networkId, devices, nodes, settled }) {
         ...(await unmarkForRemoval(sql, idsOf(notRemoved))),
         ...(await setAddresses(sql, moves)),
         ...(await insertDevices(sql, networkId, newcomers)),
+        ...(await fulfilStoredNames(sql, { networkId, nodes, settled })),
     ];
 }

@@ -1,0 +1,72 @@
+// Takes one bond to its end. `update(fields)` is told of each step, and nothing here rejects.
+import { findPendingBond } from '../database/pendingBonds';
+import { GatewayError } from '../gateway/errors';
+import { bondByButton, bondedDeviceWithId, bondWithKey, retireDevice } from './sendBond';
+
+const LOOK_AGAIN_MS = 500;
+
+const storedBond = (network, id) => network.database.read((sql) => findPendingBond(sql, id));
+
+// Resolves with the device's hwId.
+async function send(network, bond, { takeKey, update }) {
+    // Checked first, so that a working device is never unbonded for a replacement that has nowhere to go.
+    const holder = network.deviceAt(bond.address);
+    if (holder && holder.id !== bond.replacesId && holder.hwId !== bond.hwId)
+        throw new GatewayError('refused', { code: 'address_in_use' });
+
+    if (bond.replacesId) {
+        update({ state: 'unbonding' });
+        await retireDevice(network, bond.replacesId);
+    }
+
+    let { hwId } = bond;
+    update({ state: 'bonding' });
+    await (bond.source === 'manual' ? bondByButton : bondWithKey)(network, bond, {
+        takeKey,
+        onSent: () => update({ sentAt: Date.now() }),
+        onIdentified: (answered) => (hwId = answered),
+        onChecking: () => update({ state: 'checking' }),
+    });
+    return hwId;
+}
+
+async function succeed(network, hwId, update) {
+    const device = bondedDeviceWithId(network, hwId);
+    if (!device) throw new GatewayError('notCarriedOut');
+
+    update({ state: 'reading', hwId, address: device.address });
+    // A device that does not answer yet stays marked for enumeration, and is asked again later.
+    await network
+        .readDevice(device.id, { enumerate: true })
+        .catch((error) => error instanceof GatewayError || network.reportError(error));
+    update({ state: 'bonded' });
+}
+
+async function fail(network, bond, error, update) {
+    const pending = await storedBond(network, bond.id).catch(network.reportError);
+    update(
+        pending?.foundHwId ? { state: 'unconfirmed', hwId: pending.foundHwId } : { state: 'failed', error },
+    );
+}
+
+export async function runBond(network, bond, { takeKey, update }) {
+    try {
+        await succeed(network, await send(network, bond, { takeKey, update }), update);
+    } catch (error) {
+        await fail(network, bond, error, update);
+    }
+}
+
+// For a bond that was sent before the app was last closed. The heartbeat's `status` decides it.
+export async function followBond(network, bond, update) {
+    const isOpen = () => network.store.getState().link.state !== 'closed';
+    const isUndecided = (pending) => pending && !pending.lapsed && !pending.foundHwId;
+    try {
+        while (isOpen() && isUndecided(await storedBond(network, bond.id))) {
+            await new Promise((resolve) => setTimeout(resolve, LOOK_AGAIN_MS));
+        }
+        if (isOpen()) await succeed(network, bond.hwId, update);
+    } catch (error) {
+        await fail(network, bond, error, update);
+    }
+}

@@ -1,0 +1,61 @@
+// The commands that a bond sends.
+import { isBonded } from '../../utils/devices';
+import { deletePendingBond, insertPendingBond, setPendingHwId } from '../database/pendingBonds';
+import { unbondDevice } from '../network/unbond';
+
+export function bondedDeviceWithId(network, hwId) {
+    return network.bondedDevices().find((device) => device.hwId === hwId);
+}
+
+const storeName = (network, bond) =>
+    network.database.write((sql) => insertPendingBond(sql, network.id, bond));
+
+// `takeKey` is called only when the radio is free, so nothing else holds the key meanwhile.
+export function bondWithKey(network, bond, { takeKey, onSent, onChecking }) {
+    return network.change({
+        intend: () => storeName(network, bond),
+        send(gateway) {
+            onSent();
+            return gateway.bondWithKey(bond, takeKey());
+        },
+        happened: () => Boolean(bondedDeviceWithId(network, bond.hwId)),
+        onChecking,
+    });
+}
+
+export function bondByButton(network, bond, { onSent, onIdentified, onChecking }) {
+    async function send(gateway) {
+        onSent();
+        try {
+            const { hwId } = await gateway.bondByButton(bond.address);
+            await network.database.write((sql) => setPendingHwId(sql, bond.id, hwId));
+            onIdentified(hwId);
+        } catch (error) {
+            // The device at that address is certainly not ours, so there is nothing to ask the user.
+            if (error.code === 'address_in_use')
+                await network.database.write((sql) => deletePendingBond(sql, bond.id));
+            throw error;
+        }
+    }
+
+    // Without a reply, only the user can say whether it happened.
+    return network.change({
+        intend: () => storeName(network, bond),
+        send,
+        happened: () => false,
+        onChecking,
+    });
+}
+
+// Frees the address of a device that is being replaced. Its name and readings stay on the phone.
+export async function retireDevice(network, deviceId) {
+    const device = network.findDevice(deviceId);
+    if (!device || !isBonded(device)) return;
+
+    try {
+        await unbondDevice(network, deviceId, { keepRecord: true });
+    } catch (error) {
+        if (error.code !== 'node_unreachable') throw error;
+        await unbondDevice(network, deviceId, { keepRecord: true, coordinatorOnly: true });
+    }
+}

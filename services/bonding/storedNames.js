@@ -1,0 +1,59 @@
+// The part of reconciling that gives each newly bonded device the name that was typed for it.
+import { isBonded } from '../../utils/devices';
+import { defaultNameAmong, freeName, givenName } from '../../utils/nameSuggestions';
+import { nameHolder } from '../../utils/names';
+import { listDeviceNames } from '../database/deviceLookups';
+import { setNames } from '../database/devices';
+import { deletePendingBond, listPendingBonds, markLapsed, setFoundHwId } from '../database/pendingBonds';
+
+function renamesFor({ source, hwId, name, replacesId }, devices) {
+    const device = devices.find((candidate) => candidate.hwId === hwId);
+    if (!device || name === '') return [];
+    // Nobody knew which device would answer the button, so one that has been here before keeps its name.
+    if (source === 'manual' && !replacesId && givenName(device)) return [];
+
+    const others = devices.filter((other) => other !== device);
+    const holder = nameHolder(name, others);
+    if (holder?.id !== replacesId || isBonded(holder))
+        return [{ id: device.id, name: freeName(name, others) }];
+    return [
+        { id: device.id, name },
+        { id: holder.id, name: defaultNameAmong(holder.hwId, devices) },
+    ];
+}
+
+// Returns the ids of the devices that were renamed.
+export async function fulfilPendingBond(sql, pending) {
+    await deletePendingBond(sql, pending.id);
+    return setNames(sql, renamesFor(pending, await listDeviceNames(sql, pending.networkId)));
+}
+
+// A device can still join after the gateway has given up on it, so a lapsed bond keeps its name. But if
+// it then turns up at another address, someone else has bonded it, perhaps in another room.
+async function followKnownDevice(sql, pending, { nodes, settled }) {
+    const node = nodes.find(({ hwId }) => hwId === pending.hwId);
+    if (node && (!pending.lapsed || node.address === pending.address)) return fulfilPendingBond(sql, pending);
+
+    if (node) await deletePendingBond(sql, pending.id);
+    else if (settled && !pending.lapsed) await markLapsed(sql, pending.id);
+    return [];
+}
+
+// Whatever is at the address may be another phone's device, so it is only noted, for the user to confirm.
+async function followUnknownDevice(sql, pending, nodes) {
+    const node = nodes.find(({ hwId, address }) =>
+        pending.foundHwId ? hwId === pending.foundHwId : address === pending.address,
+    );
+    if (!node) await deletePendingBond(sql, pending.id);
+    else if (!pending.foundHwId) await setFoundHwId(sql, pending.id, node.hwId);
+}
+
+// Call once the stored devices agree with `nodes`. Returns the ids of the devices that were renamed.
+export async function fulfilStoredNames(sql, { networkId, nodes, settled }) {
+    const renamedIds = [];
+    for (const pending of await listPendingBonds(sql, networkId)) {
+        if (pending.hwId) renamedIds.push(...(await followKnownDevice(sql, pending, { nodes, settled })));
+        else if (settled) await followUnknownDevice(sql, pending, nodes);
+    }
+    return renamedIds;
+}
