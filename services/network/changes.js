@@ -46,7 +46,8 @@ export function createChanges({ link, store }) {
     //
     //   intend()       optional; stores what reconcile should do if the command works
     //   send(gateway)  sends the command, when the radio is free
-    //   happened()     says from the store whether a command that was not confirmed worked after all
+    //   happened()     says from the store whether a command that was not confirmed worked after all.
+    //                  Leave it out if `status` cannot tell: after a lost reply, the caller must find out.
     //   onChecking()   optional; called if the outcome is unknown and the gateway is being asked
     function change({ intend, send, happened, onChecking }) {
         // The radio is held to the end, so whatever waits behind this sees the new addresses.
@@ -54,8 +55,10 @@ export function createChanges({ link, store }) {
             const { reply, error } = await sendCommand(gateway, { intend, send });
             await learnOutcome({ mustSettle: Boolean(error?.outcomeUnknown), onChecking });
 
-            if (!error || happened()) return reply;
-            throw error.outcomeUnknown ? new GatewayError('notCarriedOut') : error;
+            if (!error || happened?.()) return reply;
+            if (!error.outcomeUnknown) throw error;
+            if (happened) throw new GatewayError('notCarriedOut');
+            return undefined;
         });
     }
 

@@ -10,6 +10,9 @@ export function isFromDevice(reply, askedAddress, device) {
 }
 
 export function matchesStoredSensors(reply, device) {
+    // The stored indexes are in doubt, and a reply without slots could seem to agree with them.
+    if (device.needsEnumeration) return false;
+
     return reply.sensors.every(({ index, slot, quantity, unit }) =>
         device.sensors.some(
             (stored) =>

@@ -1,0 +1,16 @@
+import { addressProblem } from '../../../utils/addresses';
+import { RenumberError } from './errors';
+
+// Gives one device a free address. Resolves once the gateway's list has been stored.
+export function moveDevice(network, deviceId, address, { onChecking } = {}) {
+    return network.change({
+        send(gateway) {
+            // Checked when its turn comes, as the address may have been taken while it waited.
+            const problem = addressProblem(address, network.bondedDevices());
+            if (problem) throw new RenumberError({ title: problem, text: 'The move was not sent.' });
+            return gateway.moveDevice(network.deviceToAddress(deviceId), address);
+        },
+        happened: () => network.findDevice(deviceId)?.address === address,
+        onChecking,
+    });
+}
