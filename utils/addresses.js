@@ -20,6 +20,11 @@ export function freeAddresses(devices) {
     return ALL_ADDRESSES.filter((address) => !used.has(address));
 }
 
+// "8", or "8–12".
+export function formatAddressRange(first, last) {
+    return first === last ? String(first) : `${first}–${last}`;
+}
+
 // The first free address above `after`, or else the lowest free one. Null when the network is full.
 export function nextFreeAddress(devices, after = COORDINATOR_ADDRESS) {
     const free = freeAddresses(devices);

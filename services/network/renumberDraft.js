@@ -5,6 +5,7 @@ import { perNetwork } from './perNetwork';
 export const renumberDraftOf = perNetwork(() => createStore(() => ({ draft: null })));
 
 // `targets` holds { hwId, target }. Call this, then open the route /plan.
-export function setRenumberDraft(network, { title, targets }) {
-    renumberDraftOf(network).setState({ draft: { title, targets } });
+// `settlesUnfinished` marks a draft that resumes an unfinished renumbering, or puts it back.
+export function setRenumberDraft(network, { title, targets, settlesUnfinished }) {
+    renumberDraftOf(network).setState({ draft: { title, targets, settlesUnfinished } });
 }

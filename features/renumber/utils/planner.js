@@ -1,0 +1,99 @@
+// `devices` are all the bonded devices of a network, and `targets` holds { hwId, target }.
+import { LAST_ADDRESS } from '../../../constants/limits';
+import { addressProblem, ALL_ADDRESSES, freeAddresses } from '../../../utils/addresses';
+
+export const indexByHwId = (items) => new Map(items.map((item) => [item.hwId, item]));
+
+// The targets of the devices that are bonded and not there yet.
+export function unmetTargets(devices, targets) {
+    const deviceWith = indexByHwId(devices);
+    return targets.filter(
+        ({ hwId, target }) => deviceWith.has(hwId) && deviceWith.get(hwId).address !== target,
+    );
+}
+
+function rangeProblem(device, target) {
+    if (target > LAST_ADDRESS) {
+        return {
+            title: `The plan runs past ${LAST_ADDRESS}`,
+            text: `${device.name} would get address ${target}. Start lower, or renumber fewer devices.`,
+        };
+    }
+    const problem = addressProblem(target, []);
+    return problem && { title: `${device.name} cannot have that address`, text: `${problem}.` };
+}
+
+// Returns why the targets cannot be reached, as { title, text }, or null when they can.
+export function planProblem(devices, targets) {
+    const deviceWith = indexByHwId(devices);
+    const targetOf = indexByHwId(targets);
+    const bystanders = devices.filter((device) => !targetOf.has(device.hwId));
+    const claimants = new Map();
+
+    for (const { hwId, target } of targets) {
+        const device = deviceWith.get(hwId);
+        if (!device) {
+            return {
+                title: `Device ${hwId} is not bonded`,
+                text: 'The gateway does not list it. Plan again without it.',
+            };
+        }
+        if (rangeProblem(device, target)) return rangeProblem(device, target);
+        if (targetOf.get(hwId).target !== target || claimants.get(target) === device)
+            return { title: `${device.name} is in the plan twice`, text: 'Give each device one address.' };
+        if (claimants.has(target)) {
+            return {
+                title: `Address ${target} is given twice`,
+                text: `${claimants.get(target).name} and ${device.name} cannot both have it.`,
+            };
+        }
+        const clash = addressProblem(target, bystanders);
+        if (clash) {
+            return {
+                title: clash,
+                text: `It is not in this plan, so ${device.name} cannot move there. Include it, or choose other addresses.`,
+            };
+        }
+        claimants.set(target, device);
+    }
+
+    if (freeAddresses(devices).length === 0 && unmetTargets(devices, targets).length > 0) {
+        return {
+            title: `All ${LAST_ADDRESS} addresses are in use`,
+            text: 'Devices change places by way of a spare address, so one must be freed first. Hopwise never unbonds a device to make room.',
+        };
+    }
+    return null;
+}
+
+// The fewest moves that reach targets with no `planProblem`: one for each device that changes, and one
+// more for each cycle. Returns steps of { hwId, from, to, parks }; one that `parks` goes to a spare address.
+export function planMoves(devices, targets) {
+    const deviceWith = indexByHwId(devices);
+    const addressOf = new Map(devices.map((device) => [device.hwId, device.address]));
+    const used = new Set(addressOf.values());
+    const steps = [];
+    let waiting = unmetTargets(devices, targets);
+
+    function move({ hwId, target }, to) {
+        const from = addressOf.get(hwId);
+        steps.push({ hwId, from, to, parks: to !== target });
+        used.delete(from);
+        used.add(to);
+        addressOf.set(hwId, to);
+    }
+
+    while (waiting.length > 0) {
+        const ready = waiting.find(({ target }) => !used.has(target));
+        if (ready) {
+            move(ready, ready.target);
+            waiting = waiting.filter((entry) => entry !== ready);
+        } else {
+            // Only cycles are left. An offline device goes first: if it fails, its cycle is still whole.
+            const parked = waiting.find(({ hwId }) => !deviceWith.get(hwId).online) ?? waiting[0];
+            // The highest free address is the last that anyone would be offered for a new device.
+            move(parked, ALL_ADDRESSES.filter((address) => !used.has(address)).at(-1));
+        }
+    }
+    return steps;
+}
