@@ -14,7 +14,6 @@ export const previewFiles = {
             input.onchange = () => {
                 const [file] = input.files;
                 resolve({
-                    name: file.name,
                     size: file.size,
                     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
                 });

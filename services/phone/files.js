@@ -18,9 +18,11 @@ export const files = {
         await shareAsync(file.uri, { mimeType, UTI: UNIFORM_TYPES[mimeType], dialogTitle: name });
     },
 
-    // Resolves with { name, size, readBytes }, or with null if the user cancels.
+    // Resolves with { size, readBytes }, or with null if the user cancels. `size` is 0 if it is unknown.
+    // There is no name, as Android's is only the last part of a content URI.
     async pick() {
-        const { canceled, result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
-        return canceled ? null : { name: file.name, size: file.size, readBytes: () => file.bytes() };
+        // Any file can be picked, because mail and drive apps label CSV files with all sorts of types.
+        const { canceled, result: file } = await File.pickFileAsync();
+        return canceled ? null : { size: file.size, readBytes: () => file.bytes() };
     },
 };
