@@ -42,6 +42,10 @@ export function defaultDeviceName(hwId, takenNameKeys) {
     return name;
 }
 
+export function isDefaultDeviceName(name) {
+    return /^Device [0-9A-F]{8}( \(\d+\))?$/i.test(name);
+}
+
 export function defaultNetworkName(host) {
     return host.slice(0, MAX_NAME_LENGTH);
 }

@@ -1,4 +1,4 @@
-import { cleanName, nameKey, nameProblem } from '../../utils/names';
+import { cleanName, defaultDeviceName, isDefaultDeviceName, nameKey, nameProblem } from '../../utils/names';
 
 test.each([
     ['Hall', ' hall '],
@@ -28,4 +28,13 @@ test.each([
             { name: 'Loft', address: null },
         ]),
     ).toBe(problem);
+});
+
+test.each([
+    [defaultDeviceName('0A1B2C3D', new Set()), true],
+    [defaultDeviceName('0A1B2C3D', new Set(['device 0a1b2c3d'])), true],
+    ['Device 12', false],
+    ['Device 0A1B2C3D by the door', false],
+])('whether "%s" is a default name: %s', (name, isDefault) => {
+    expect(isDefaultDeviceName(name)).toBe(isDefault);
 });

@@ -1,3 +1,45 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import PillButton from '../../../components/PillButton';
+import Row from '../../../components/Row';
+import { spacing } from '../../../constants/theme';
+import useAction from '../../../hooks/useAction';
+import { useApp } from '../../../hooks/useApp';
+import { useNetwork } from '../../../hooks/useNetwork';
+import { exportDeviceList } from '../../../services/deviceList/exportDeviceList';
+
 export default function DeviceListActions() {
-    return null;
+    const app = useApp();
+    const network = useNetwork();
+    const router = useRouter();
+    const exporting = useAction(() =>
+        exportDeviceList(app, network.id).catch((error) =>
+            app.toasts.showError(error, 'The list was not exported'),
+        ),
+    );
+
+    return (
+        <Row gap={spacing.dense}>
+            <PillButton
+                kind="quiet"
+                compact
+                label="Import device list"
+                style={styles.button}
+                onPress={() => router.navigate('/import-list')}
+            />
+            <PillButton
+                kind="quiet"
+                compact
+                label="Export device list"
+                disabled={exporting.busy}
+                style={styles.button}
+                onPress={exporting.run}
+            />
+        </Row>
+    );
 }
+
+const styles = StyleSheet.create({
+    // Both labels fit on one line of the narrowest phone only without padding, icon or spinner.
+    button: { flex: 1, paddingHorizontal: 0 },
+});

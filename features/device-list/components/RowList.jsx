@@ -1,0 +1,41 @@
+import { SectionList, StyleSheet, View } from 'react-native';
+import Card from '../../../components/Card';
+import SectionHeading from '../../../components/SectionHeading';
+import { radii, spacing } from '../../../constants/theme';
+
+const renderItem = ({ item, section: { Item } }) => (
+    <Card accessible style={styles.row}>
+        <Item {...item} />
+    </Card>
+);
+
+const renderSectionHeader = ({ section }) => (
+    <View style={styles.sectionHeading}>
+        <SectionHeading title={section.title} />
+    </View>
+);
+
+// Each of `sections` is { title, data, Item }, and an empty one is left out. `children` come first.
+export default function RowList({ sections, children }) {
+    return (
+        <SectionList
+            sections={sections
+                .filter((section) => section.data.length > 0)
+                .map((section) => ({ ...section, key: section.title }))}
+            renderItem={renderItem}
+            renderSectionHeader={renderSectionHeader}
+            stickySectionHeadersEnabled={false}
+            initialNumToRender={16}
+            windowSize={7}
+            contentContainerStyle={styles.content}
+            ListHeaderComponent={<View style={styles.top}>{children}</View>}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+    top: { gap: spacing.md },
+    row: { gap: 0, marginTop: spacing.dense, padding: spacing.md, borderRadius: radii.row },
+    sectionHeading: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
+});
