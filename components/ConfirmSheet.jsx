@@ -1,16 +1,26 @@
 import { useEffect } from 'react';
 import { useAdapters } from '../hooks/useApp';
 import ErrorNotice from './ErrorNotice';
+import Notice from './Notice';
 import PillButton from './PillButton';
 import Sheet from './Sheet';
 import ThemedText from './ThemedText';
 
-// Asks before something destructive. `error` is why the last try failed.
+// Asks before something destructive.
+//
+//   error        why the last try failed
+//   isChecking   the change was sent, and the gateway is being asked what became of it
+//   alternative  the props of a second destructive button
+//   cancelFirst  for a second question, so that a double tap cannot answer both
 export default function ConfirmSheet({
     title,
     text,
     confirmLabel,
+    cancelLabel = 'Cancel',
+    cancelFirst,
+    alternative,
     busy,
+    isChecking,
     disabled,
     error,
     onConfirm,
@@ -22,22 +32,33 @@ export default function ConfirmSheet({
         haptics.warning();
     }, [haptics]);
 
+    const cancel = <PillButton kind="quiet" label={cancelLabel} disabled={busy} onPress={() => onClose()} />;
     const buttons = (
         <>
+            {cancelFirst && cancel}
             <PillButton
                 kind="destructive"
-                label={confirmLabel}
+                label={isChecking ? 'Checking…' : confirmLabel}
                 busy={busy}
                 disabled={disabled}
                 onPress={() => onConfirm()}
             />
-            <PillButton kind="quiet" label="Cancel" disabled={busy} onPress={() => onClose()} />
+            {alternative && !busy && (
+                <PillButton kind="destructive" compact disabled={disabled} {...alternative} />
+            )}
+            {!cancelFirst && cancel}
         </>
     );
 
     return (
         <Sheet title={title} footer={buttons} onClose={onClose}>
             <ErrorNotice error={error} />
+            {isChecking && (
+                <Notice
+                    title="No reply yet"
+                    text="Hopwise is asking the gateway what happened. Nothing is sent twice."
+                />
+            )}
             <ThemedText color="inkSoft">{text}</ThemedText>
             {children}
         </Sheet>

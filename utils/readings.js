@@ -12,13 +12,17 @@ export function describeQuantity(quantity) {
     );
 }
 
+// Null for a quantity that Hopwise does not know.
+export function decimalsShown(quantity, value) {
+    return quantity === 'voltage' && Math.abs(value) >= 100 ? 0 : describeQuantity(quantity).decimals;
+}
+
 function toDigits(quantity, value) {
-    const { decimals } = describeQuantity(quantity);
+    const decimals = decimalsShown(quantity, value);
     if (decimals === null) return String(Number(value.toPrecision(6)));
 
-    const shown = quantity === 'voltage' && Math.abs(value) >= 100 ? 0 : decimals;
     // Rounding first turns "-0.0" into "0.0".
-    return Number(value.toFixed(shown)).toFixed(shown);
+    return Number(value.toFixed(decimals)).toFixed(decimals);
 }
 
 export function formatValue(quantity, value) {

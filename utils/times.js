@@ -19,8 +19,23 @@ export function formatAge(time, now) {
     return differenceInCalendarDays(now, time) === 1 ? 'yesterday' : formatDay(time, now);
 }
 
+export function formatClock(time) {
+    return format(time, 'HH:mm');
+}
+
+// "14:02:07", with the date when it is not today's.
+export function formatToTheSecond(time, now) {
+    const clock = format(time, 'HH:mm:ss');
+    return isSameDay(time, now) ? clock : `${formatDay(time, now)}, ${clock}`;
+}
+
+// "2027-03-20 14:02:07.125 +01:00", for comparing with a gateway's own log.
+export function formatTimestamp(time) {
+    return format(time, 'yyyy-MM-dd HH:mm:ss.SSS xxx');
+}
+
 // "as of 14:02", with the date when it is not today's.
 export function formatAsOf(time, now) {
-    const clock = format(time, 'HH:mm');
+    const clock = formatClock(time);
     return isSameDay(time, now) ? `as of ${clock}` : `as of ${formatDay(time, now)}, ${clock}`;
 }
