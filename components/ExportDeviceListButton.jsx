@@ -5,21 +5,13 @@ import { describeError } from '../services/errorMessages';
 import Notice from './Notice';
 import PillButton from './PillButton';
 
-// For use in a sheet, which covers toasts, so a failure is shown under the button.
+// For use in a sheet, which covers toasts, so a failure is shown in place.
 export default function ExportDeviceListButton({ networkId }) {
     const app = useApp();
     const { run, busy, error } = useAction(() => exportDeviceList(app, networkId));
 
     return (
         <>
-            <PillButton
-                kind="tinted"
-                compact
-                icon="export-variant"
-                label="Export device list"
-                busy={busy}
-                onPress={run}
-            />
             {error && (
                 <Notice
                     tone="danger"
@@ -28,6 +20,14 @@ export default function ExportDeviceListButton({ networkId }) {
                     text={describeError(error).text}
                 />
             )}
+            <PillButton
+                kind="tinted"
+                compact
+                icon="export-variant"
+                label="Export device list"
+                busy={busy}
+                onPress={run}
+            />
         </>
     );
 }

@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import PillButton from '../../../components/PillButton';
 import Row from '../../../components/Row';
-import { spacing } from '../../../constants/theme';
 import useAction from '../../../hooks/useAction';
 import { useApp } from '../../../hooks/useApp';
 import { useNetwork } from '../../../hooks/useNetwork';
@@ -19,16 +18,16 @@ export default function DeviceListActions() {
     );
 
     return (
-        <Row gap={spacing.dense}>
+        <Row gap={0}>
             <PillButton
-                kind="quiet"
+                kind="text"
                 compact
                 label="Import device list"
                 style={styles.button}
                 onPress={() => router.navigate('/import-list')}
             />
             <PillButton
-                kind="quiet"
+                kind="text"
                 compact
                 label="Export device list"
                 disabled={exporting.busy}
@@ -40,6 +39,6 @@ export default function DeviceListActions() {
 }
 
 const styles = StyleSheet.create({
-    // Both labels fit on one line of the narrowest phone only without padding, icon or spinner.
-    button: { flex: 1, paddingHorizontal: 0 },
+    // Both labels fit on one line of the narrowest phone only without a ground, icon or spinner.
+    button: { flex: 1 },
 });

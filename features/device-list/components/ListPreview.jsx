@@ -6,9 +6,11 @@ import Screen from '../../../components/Screen';
 import useAction from '../../../hooks/useAction';
 import { useApp } from '../../../hooks/useApp';
 import { useNetwork, useNetworkState } from '../../../hooks/useNetwork';
+import { isDefaultDeviceName } from '../../../utils/names';
 import { countOf } from '../../../utils/numbers';
 import { applyNames, listChanges } from '../services/listChanges';
 import ChangeCounts from './ChangeCounts';
+import ImportOutcome from './ImportOutcome';
 import ListProblems from './ListProblems';
 import MoveItem from './MoveItem';
 import PreviewButtons from './PreviewButtons';
@@ -16,10 +18,16 @@ import RemarkItem from './RemarkItem';
 import RenameItem from './RenameItem';
 import RowList from './RowList';
 
-function subheading({ renames, moves, skipped }) {
-    if (renames.length > 0) return 'Nothing changes until you confirm.';
-    if (moves.length > 0) return 'No address changes until you start a plan.';
-    return skipped.length > 0 ? 'The rows below were skipped.' : 'Every row matches this network.';
+// What needs a second look comes first, so that it is not lost among 239 rows.
+function toSections({ renames, moves, skipped, addressClashes }) {
+    const firstNames = renames.filter(({ device }) => isDefaultDeviceName(device.name));
+    const replacements = renames.filter(({ device }) => !isDefaultDeviceName(device.name));
+    return [
+        { title: 'Addresses in use', data: addressClashes, Item: RemarkItem },
+        { title: 'Skipped', data: skipped, Item: RemarkItem },
+        { title: 'New names', data: [...replacements, ...firstNames], Item: RenameItem },
+        { title: 'New addresses', data: moves, Item: MoveItem },
+    ];
 }
 
 // Follows the network, so what it shows is still true when the user confirms it.
@@ -29,7 +37,6 @@ export default function ListPreview({ entries, chooseButton }) {
     const devices = useNetworkState((state) => state.devices);
     const changes = useMemo(() => listChanges(entries, devices), [entries, devices]);
     const { renames, moves, skipped, nameClashes, addressClashes } = changes;
-    const hasChanges = renames.length > 0 || moves.length > 0;
     const [renamedCount, setRenamedCount] = useState(0);
 
     const renaming = useAction(async () => {
@@ -41,25 +48,27 @@ export default function ListPreview({ entries, chooseButton }) {
             toasts.showError(error, 'No device was renamed');
         }
     });
+    const footer = <PreviewButtons changes={changes} renaming={renaming} chooseButton={chooseButton} />;
 
     if (nameClashes.length > 0)
         return <ListProblems problems={[...nameClashes, ...addressClashes]} chooseButton={chooseButton} />;
+    // The store has the new names a moment before `renamedCount` does.
+    if (renames.length === 0 && moves.length === 0 && !renaming.busy)
+        return <ImportOutcome renamedCount={renamedCount} skipped={skipped} footer={footer} />;
 
-    const sections = [
-        { title: 'Addresses in use', data: addressClashes, Item: RemarkItem },
-        { title: 'Skipped', data: skipped, Item: RemarkItem },
-        { title: 'New names', data: renames, Item: RenameItem },
-        { title: 'New addresses', data: moves, Item: MoveItem },
-    ];
     return (
-        <Screen
-            scrolls={false}
-            footer={<PreviewButtons changes={changes} renaming={renaming} chooseButton={chooseButton} />}
-        >
+        <Screen scrolls={false} footer={footer}>
             {/* The key returns the list to its top, where the outcome is. */}
-            <RowList key={renamedCount} sections={sections}>
-                <PageHeading title="Import device list" text={subheading(changes)} />
-                {hasChanges && <OfflineNotice text="Devices cannot be renamed or renumbered." />}
+            <RowList key={renamedCount} sections={toSections(changes)}>
+                <PageHeading
+                    title="Import device list"
+                    text={
+                        renames.length > 0
+                            ? 'Nothing changes until you confirm.'
+                            : 'Nothing moves until you start a plan.'
+                    }
+                />
+                <OfflineNotice text="Renaming and renumbering need the gateway." />
                 {renamedCount > 0 && (
                     <Notice
                         tone="live"
@@ -67,10 +76,7 @@ export default function ListPreview({ entries, chooseButton }) {
                         title={`${countOf(renamedCount, 'device')} renamed`}
                     />
                 )}
-                {renamedCount === 0 && !hasChanges && (
-                    <Notice tone="accent" icon="information-outline" title="Nothing to change" />
-                )}
-                {hasChanges && <ChangeCounts {...changes} />}
+                <ChangeCounts {...changes} />
                 {addressClashes.length > 0 && (
                     <Notice
                         icon="alert-outline"

@@ -22,7 +22,7 @@ export default function PreviewButtons({
         router.navigate('/plan');
     }
 
-    function chooseButtons() {
+    function nextSteps() {
         if (renames.length > 0) {
             const rename = {
                 label: `Rename ${countOf(renames.length, 'device')}`,
@@ -41,7 +41,7 @@ export default function PreviewButtons({
         return [{ label: 'Done', onPress: goBack }, chooseButton];
     }
 
-    const [main, other] = chooseButtons();
+    const [main, other] = nextSteps();
     return (
         <>
             <PillButton kind="text" compact {...other} />

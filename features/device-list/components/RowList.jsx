@@ -1,13 +1,18 @@
+import { memo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
 import SectionHeading from '../../../components/SectionHeading';
 import { radii, spacing } from '../../../constants/theme';
 
-const renderItem = ({ item, section: { Item } }) => (
-    <Card accessible style={styles.row}>
-        <Item {...item} />
-    </Card>
-);
+const ItemCard = memo(function ItemCard({ Item, ...item }) {
+    return (
+        <Card accessible style={styles.row}>
+            <Item {...item} />
+        </Card>
+    );
+});
+
+const renderItem = ({ item, section }) => <ItemCard Item={section.Item} {...item} />;
 
 const renderSectionHeader = ({ section }) => (
     <View style={styles.sectionHeading}>

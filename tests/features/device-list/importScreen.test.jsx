@@ -96,7 +96,7 @@ test('renaming is blocked while the gateway is offline', async () => {
 
     await act(() => gateway.stop());
 
-    await see(/^Devices cannot be renamed/);
+    await see(/^Renaming and renumbering need the gateway/);
     expect(screen.getByRole('button', { name: 'Rename 1 device' })).toBeDisabled();
 });
 
