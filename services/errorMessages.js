@@ -60,6 +60,10 @@ const GATEWAY_FAULTS = {
         'The gateway is offline, so nothing was sent. Try again when it is back.',
     ),
     withdrawn: message('The radio is busy', 'The radio stayed busy for 5 s, so nothing was sent. Try again.'),
+    changing: message(
+        'The gateway is being changed',
+        'Another phone may be bonding a device to it. Try again in a moment.',
+    ),
     timeout: message('No reply', 'The gateway did not reply in time. Try again.'),
     dropped: message(
         'Link lost',

@@ -5,18 +5,23 @@
 //   differentGateway  another gateway answered at the saved host
 //   offline           nothing was sent, because the link is down
 //   withdrawn         nothing was sent, because the radio stayed busy
+//   changing          nothing was sent, because the gateway is in the middle of another change
 //   refused           the gateway said no; `code` says why
 //   timeout           sent, but not answered in time
 //   dropped           sent, but the link went down before the answer
 //   malformed         sent, but the answer could not be read
 //   notCarriedOut     the answer was lost, and the gateway then showed that nothing had changed
+//
+// `symptom` is what was seen of something that is at the host, yet unreachable (silent) or incompatible
+// (webServer, hungUp or foreignReply).
 export class GatewayError extends Error {
-    constructor(kind, { code = null, gatewayText = null } = {}) {
+    constructor(kind, { code = null, gatewayText = null, symptom = null } = {}) {
         super(code ? `${kind}: ${code}` : kind);
         this.name = 'GatewayError';
         this.kind = kind;
         this.code = code;
         this.gatewayText = gatewayText;
+        this.symptom = symptom;
     }
 
     // The gateway may or may not have carried the command out.

@@ -2,7 +2,7 @@ import { formatEndpoint, hostProblem, portProblem } from '../../utils/hosts';
 import { startDeadline } from './deadline';
 import { GatewayError } from './errors';
 
-const CONNECT_TIMEOUT_MS = 5000;
+export const CONNECT_TIMEOUT_MS = 5000;
 
 // What Android and iOS report when a web server answers the upgrade request as an ordinary page.
 const NOT_A_WEBSOCKET = /Expected HTTP 101|bad response code|Sec-WebSocket-Accept/i;
@@ -34,15 +34,15 @@ export function connectSocket(openSocket, { host, port }, signal) {
             signal?.removeEventListener('abort', giveUp);
         }
 
-        function fail(kind) {
+        function fail(kind, symptom) {
             stopWaiting();
             abandonSocket(socket);
-            reject(new GatewayError(kind));
+            reject(new GatewayError(kind, { symptom }));
         }
 
         // The error event carries nothing; the close event that follows it has the reason.
         socket.onclose = ({ reason }) =>
-            fail(NOT_A_WEBSOCKET.test(reason ?? '') ? 'incompatible' : 'unreachable');
+            NOT_A_WEBSOCKET.test(reason ?? '') ? fail('incompatible', 'webServer') : giveUp();
         socket.onopen = () => {
             stopWaiting();
             resolve(socket);
