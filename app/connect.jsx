@@ -1,1 +1,5 @@
-export { default } from '../features/networks/components/ConnectScreen';
+import ConnectScreen from '../features/networks/components/ConnectScreen';
+
+export default function ConnectRoute() {
+    return <ConnectScreen intent="join" />;
+}

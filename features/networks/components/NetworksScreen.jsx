@@ -1,19 +1,18 @@
-import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import EmptyState from '../../../components/EmptyState';
+import ErrorNotice from '../../../components/ErrorNotice';
 import Hint from '../../../components/Hint';
 import Mark from '../../../components/Mark';
 import MeshDrawing from '../../../components/MeshDrawing';
-import PageHeading from '../../../components/PageHeading';
 import PillButton from '../../../components/PillButton';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import ThemedText from '../../../components/ThemedText';
-import { spacing } from '../../../constants/theme';
-import { useApp } from '../../../hooks/useApp';
-import { listNetworks } from '../../../services/database/networks';
-import NetworkRow from './NetworkRow';
+import useSavedNetworks from '../hooks/useSavedNetworks';
+import DeleteNetworkSheet from './DeleteNetworkSheet';
+import NetworkList from './NetworkList';
 
 const brand = (
     <>
@@ -23,22 +22,26 @@ const brand = (
 );
 
 export default function NetworksScreen() {
-    const app = useApp();
     const router = useRouter();
-    const [networks, setNetworks] = useState(null);
+    const { networks, error, reload } = useSavedNetworks();
+    const [toDelete, setToDelete] = useState(null);
 
-    useFocusEffect(
-        useCallback(() => {
-            app.database.read(listNetworks).then(setNetworks, app.toasts.showBackgroundError);
-        }, [app]),
-    );
-
-    const create = { icon: 'plus', onPress: () => router.navigate('/connect') };
+    const create = { icon: 'plus', onPress: () => router.navigate('/create') };
     const connect = { icon: 'connection', onPress: () => router.navigate('/connect') };
-    const open = (network) =>
-        app.openNetwork(network.id).then(() => router.navigate('/home'), app.toasts.showError);
 
-    if (!networks) return <Screen left={brand} />;
+    function closeSheet() {
+        setToDelete(null);
+        reload();
+    }
+
+    if (!networks) {
+        return (
+            <Screen left={brand}>
+                <ErrorNotice error={error} actions={[{ label: 'Try again', onPress: reload }]} />
+            </Screen>
+        );
+    }
+
     if (networks.length === 0) {
         const firstSteps = (
             <>
@@ -68,17 +71,14 @@ export default function NetworksScreen() {
     );
     return (
         <Screen left={brand} footer={buttons} scrolls={false}>
-            <FlatList
-                data={networks}
-                renderItem={({ item }) => <NetworkRow network={item} onPress={() => open(item)} />}
-                ListHeaderComponent={<PageHeading title="Networks" />}
-                contentContainerStyle={styles.list}
-            />
+            <NetworkList networks={networks} onDelete={setToDelete} />
+            {toDelete && (
+                <DeleteNetworkSheet network={toDelete} onDeleted={closeSheet} onClose={closeSheet} />
+            )}
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
     half: { flexGrow: 1, flexBasis: 120 },
-    list: { gap: spacing.md, padding: spacing.gutter },
 });

@@ -1,0 +1,5 @@
+import ConnectScreen from '../features/networks/components/ConnectScreen';
+
+export default function CreateRoute() {
+    return <ConnectScreen intent="create" />;
+}

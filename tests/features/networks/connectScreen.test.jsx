@@ -1,0 +1,218 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Linking } from 'react-native';
+import { nodesAt, savedNetworks } from '../../support/joining';
+import { launchConnect, submitEndpoint } from '../../support/joiningScreens';
+import { see, tap, type, wait } from '../../support/screens';
+import { webServer } from '../../support/strangers';
+import { gatewayWith } from '../../support/world';
+
+async function failToReachGateway(prepare) {
+    const gateway = await gatewayWith(nodesAt(1));
+    const launched = await launchConnect();
+    await gateway.stop();
+    prepare?.(launched.phone);
+    await type('Name (optional)', 'Maple Street');
+    await submitEndpoint(gateway);
+    await see('Gateway unreachable');
+    return { ...launched, gateway };
+}
+
+describe('the form', () => {
+    test('starts on port 1438', async () => {
+        await launchConnect();
+
+        expect(screen.getByLabelText('Port')).toHaveDisplayValue('1438');
+    });
+
+    test('connects to a pasted URL', async () => {
+        const gateway = await gatewayWith(nodesAt(1));
+        await launchConnect();
+
+        await type('Gateway host', ` WS://${gateway.host}:${gateway.port}/api `);
+        await tap('Connect');
+
+        expect(await see('1 online')).toBeVisible();
+    });
+
+    test('moves a port that was typed after the host into its own field', async () => {
+        await launchConnect();
+
+        await type('Gateway host', 'Localhost:1500');
+        await fireEvent(screen.getByLabelText('Gateway host'), 'blur');
+
+        expect(screen.getByLabelText('Gateway host')).toHaveDisplayValue('localhost');
+        expect(screen.getByLabelText('Port')).toHaveDisplayValue('1500');
+    });
+
+    test.each([
+        [{ host: '127.0.1', port: 1438 }, 'An IP address is four numbers with dots between'],
+        [{ host: '127.0.0.1', port: 65536 }, 'Ports go from 1 to 65535'],
+    ])('says what is wrong with %j', async (endpoint, reason) => {
+        await launchConnect();
+
+        await submitEndpoint(endpoint);
+
+        expect(await see(reason)).toBeVisible();
+    });
+
+    test('can be used again after Cancel', async () => {
+        const gateway = await gatewayWith([]);
+        gateway.faults.set('status', 'silent');
+        await launchConnect();
+        await submitEndpoint(gateway);
+
+        await tap('Cancel');
+        await wait(6000);
+
+        expect(screen.getByRole('button', { name: 'Connect' })).toBeEnabled();
+    });
+
+    test('is left with typed text only after a question', async () => {
+        await launchConnect();
+        await type('Gateway host', 'localhost');
+
+        await tap('Back');
+        await tap('Discard');
+
+        expect(await see('No networks yet')).toBeVisible();
+    });
+});
+
+describe('Find gateways', () => {
+    test('joins the gateway that is tapped', async () => {
+        const gateway = await gatewayWith(nodesAt(1, 2));
+        await launchConnect();
+        await type('Port', String(gateway.port));
+
+        await tap('Find gateways');
+        await tap(/127\.0\.0\.1.*2 devices/);
+
+        expect(await see('2 online')).toBeVisible();
+    });
+
+    test('says where it looked when it finds nothing', async () => {
+        const { port } = await webServer();
+        await launchConnect();
+        await type('Port', String(port));
+
+        await tap('Find gateways');
+
+        expect(await see(new RegExp(`None answered on port ${port} in 127.0.0.x`))).toBeVisible();
+    });
+
+    test('says so off Wi-Fi', async () => {
+        const { phone } = await launchConnect();
+        phone.wifi.leave();
+
+        await tap('Find gateways');
+
+        expect(await see('Not on Wi-Fi')).toBeVisible();
+    });
+
+    test('does not start on an invalid port', async () => {
+        const { phone } = await launchConnect();
+        const sifts = jest.spyOn(phone.wifi, 'answersHttp');
+        await type('Port', '0');
+
+        await tap('Find gateways');
+        await see('Ports go from 1 to 65535');
+
+        expect(sifts).not.toHaveBeenCalled();
+    });
+
+    test.each(['Stop search', 'Back'])('is stopped by %s', async (button) => {
+        const { phone } = await launchConnect();
+        const sifts = jest.spyOn(phone.wifi, 'answersHttp').mockReturnValue(new Promise(() => {}));
+        await tap('Find gateways');
+        await see('Looking through 127.0.0.x on port 1438');
+
+        await tap(button);
+
+        const [, signal] = sifts.mock.lastCall;
+        expect(signal.aborted).toBe(true);
+    });
+});
+
+describe('a failure', () => {
+    test('can be tried again', async () => {
+        const { gateway } = await failToReachGateway();
+        await gateway.start();
+
+        await tap('Try again');
+
+        expect(await see('1 online')).toBeVisible();
+    });
+
+    test.each([
+        ['Edit host and port', () => tap('Edit host and port')],
+        ["the system's back", () => act(() => router.back())],
+    ])('keeps the form for %s', async (_, goBack) => {
+        const { gateway } = await failToReachGateway();
+
+        await goBack();
+
+        expect(screen.getByLabelText('Gateway host')).toHaveDisplayValue(gateway.host);
+        expect(screen.getByLabelText('Port')).toHaveDisplayValue(String(gateway.port));
+        expect(screen.getByLabelText('Name (optional)')).toHaveDisplayValue('Maple Street');
+    });
+
+    test("has hints that fit the phone's connection", async () => {
+        await failToReachGateway((phone) => phone.wifi.leave({ usesMobileData: true }));
+
+        expect(await see('Mobile data off?')).toBeVisible();
+    });
+
+    test('links to Settings for the local network permission', async () => {
+        const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+        await failToReachGateway();
+
+        await tap('Open settings');
+
+        expect(openSettings).toHaveBeenCalledTimes(1);
+    });
+
+    test('under the permission prompt is retried by itself, and saves one network', async () => {
+        const { app, gateway, phone } = await failToReachGateway(({ appState }) =>
+            appState.change('inactive'),
+        );
+        await gateway.start();
+
+        await act(() => phone.appState.change('active'));
+        await see('1 online');
+
+        expect(await savedNetworks(app)).toMatchObject([{ name: 'Maple Street' }]);
+    });
+
+    test('says so if the socket opened but nothing answered', async () => {
+        const gateway = await gatewayWith([]);
+        gateway.faults.set('status', 'silent');
+        await launchConnect();
+
+        await submitEndpoint(gateway);
+        await see('Gateway unreachable', { withinMs: 5000 });
+
+        expect(screen.getByText(/opened, but nothing answered/)).toBeVisible();
+    });
+
+    test('names a web server as the reason for "Not a compatible gateway"', async () => {
+        const server = await webServer();
+        await launchConnect();
+
+        await submitEndpoint(server);
+        await see('Not a compatible gateway');
+
+        expect(screen.getByText(/^A web server answered/)).toBeVisible();
+    });
+
+    test('to save is not blamed on the gateway', async () => {
+        const gateway = await gatewayWith(nodesAt(1));
+        const { app } = await launchConnect();
+        await app.database.read((sql) => sql.run('PRAGMA query_only = ON'));
+
+        await submitEndpoint(gateway);
+        await see('Could not save');
+
+        expect(screen.queryByText('What to check')).toBeNull();
+    });
+});
