@@ -16,6 +16,12 @@ export function createEnumerations({ store, attempts }) {
     const retryDelay = (device) =>
         Math.min(FIRST_RETRY_MS * 2 ** (attempts.of(device.id).failures - 1), SLOWEST_RETRY_MS);
 
+    // A request that went down with the link has no answer to wait for.
+    function mayBeSaving(device) {
+        const askedOnThisLink = attempts.of(device.id).askedAt >= store.getState().record.lastConnectedAt;
+        return askedOnThisLink && sinceAsked(device) <= JUST_ASKED_MS;
+    }
+
     function showProgress() {
         const total = bondedDevices(store).length;
         const left = waiting().filter((device) => isUnread(device) && !hasFailed(device)).length;
@@ -25,7 +31,7 @@ export function createEnumerations({ store, attempts }) {
 
     return {
         showProgress,
-        next: () => waiting().find((device) => !hasFailed(device) && sinceAsked(device) > JUST_ASKED_MS),
+        next: () => waiting().find((device) => !hasFailed(device) && !mayBeSaving(device)),
         nextRetry: () =>
             waiting().find((device) => hasFailed(device) && sinceAsked(device) > retryDelay(device)),
     };
