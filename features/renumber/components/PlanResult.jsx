@@ -1,0 +1,108 @@
+import { StyleSheet } from 'react-native';
+import Notice from '../../../components/Notice';
+import OfflineNotice from '../../../components/OfflineNotice';
+import PageHeading from '../../../components/PageHeading';
+import PillButton from '../../../components/PillButton';
+import Row from '../../../components/Row';
+import Screen from '../../../components/Screen';
+import useGoBack from '../../../hooks/useGoBack';
+import { useIsConnected } from '../../../hooks/useNetwork';
+import { countOf } from '../../../utils/numbers';
+import useBondedDevices from '../hooks/useBondedDevices';
+import { useOpenPlan } from '../hooks/useRenumbering';
+import useUnfinishedChoices from '../hooks/useUnfinishedChoices';
+import { describeRenumberError } from '../services/errors';
+import { undoDraft } from '../utils/drafts';
+import { unmetTargets } from '../utils/planner';
+import { runRows } from '../utils/planRows';
+import PlanList from './PlanList';
+import ProblemNotice from './ProblemNotice';
+
+const needsAttention = (row) => ['failed', 'parked', 'strayed'].includes(row.status);
+
+function Finished({ run, devices }) {
+    const goBack = useGoBack();
+    const openPlan = useOpenPlan();
+    const isConnected = useIsConnected();
+    const undo = undoDraft(run.targets, devices);
+    const movedCount = run.steps.filter((step) => !step.parks).length;
+
+    const footer = (
+        <Row wraps>
+            {unmetTargets(devices, undo.targets).length > 0 && (
+                <PillButton
+                    kind="quiet"
+                    icon="arrow-u-left-top"
+                    label="Undo"
+                    disabled={!isConnected}
+                    style={styles.half}
+                    onPress={() => openPlan(undo)}
+                />
+            )}
+            <PillButton label="Done" style={styles.half} onPress={goBack} />
+        </Row>
+    );
+
+    return (
+        <Screen scrolls={false} footer={footer}>
+            <PlanList rows={runRows(run, devices)} hint="Other equipment may need the new addresses.">
+                <PageHeading title="Renumbered" />
+                <OfflineNotice text="Undo needs the gateway." />
+                <Notice
+                    tone="live"
+                    icon="check-circle-outline"
+                    title={`${countOf(movedCount, 'device')} moved`}
+                    text="Names and readings stayed with each device."
+                />
+            </PlanList>
+        </Screen>
+    );
+}
+
+function CutShort({ run, devices }) {
+    const { resume, putBack, leaveAsIs } = useUnfinishedChoices({ onLeft: useGoBack() });
+    const rows = runRows(run, devices);
+
+    const footer = (
+        <>
+            <Row wraps>
+                <PillButton kind="quiet" compact style={styles.half} {...putBack} />
+                <PillButton kind="quiet" compact style={styles.half} {...leaveAsIs} />
+            </Row>
+            <PillButton {...resume} />
+        </>
+    );
+
+    return (
+        <Screen scrolls={false} footer={footer}>
+            <PlanList
+                rows={[...rows.filter(needsAttention), ...rows.filter((row) => !needsAttention(row))]}
+                hint="Resume and Put back show their plan before anything moves."
+            >
+                <PageHeading
+                    title="Stopped"
+                    text={`${run.done} of ${countOf(run.steps.length, 'step')} made.`}
+                />
+                <OfflineNotice text="Renumbering needs the gateway." />
+                {run.error ? (
+                    <ProblemNotice problem={describeRenumberError(run.error)} />
+                ) : (
+                    <Notice
+                        icon="pause-circle-outline"
+                        title="You stopped the plan"
+                        text="Each row says where its device is now."
+                    />
+                )}
+            </PlanList>
+        </Screen>
+    );
+}
+
+export default function PlanResult({ run }) {
+    const Result = run.state === 'finished' ? Finished : CutShort;
+    return <Result run={run} devices={useBondedDevices()} />;
+}
+
+const styles = StyleSheet.create({
+    half: { flexGrow: 1, flexBasis: 120 },
+});

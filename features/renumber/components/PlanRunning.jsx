@@ -1,0 +1,88 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+import BackButton from '../../../components/BackButton';
+import Card from '../../../components/Card';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import OfflineNotice from '../../../components/OfflineNotice';
+import PageHeading from '../../../components/PageHeading';
+import PillButton from '../../../components/PillButton';
+import ProgressLine from '../../../components/ProgressLine';
+import Row from '../../../components/Row';
+import Screen from '../../../components/Screen';
+import ThemedText from '../../../components/ThemedText';
+import { useIsConnected } from '../../../hooks/useNetwork';
+import useBondedDevices from '../hooks/useBondedDevices';
+import { useRenumbering } from '../hooks/useRenumbering';
+import { runRows } from '../utils/planRows';
+import PlanList from './PlanList';
+
+const IF_YOU_STOP = 'If you stop, devices that have already moved keep their new address.';
+
+const countArrivals = (steps) => steps.filter((step) => !step.parks).length;
+
+// It names the step under way, whose row may be far down a long list.
+function Progress({ run: { steps, done, isChecking }, rows }) {
+    const stepNumber = Math.min(done + 1, steps.length);
+    const { hwId, to } = steps[stepNumber - 1];
+    const { name } = rows.find((row) => row.hwId === hwId);
+
+    return (
+        <Card tone="accent">
+            <Row spread wraps>
+                <ThemedText type="label" tabular>
+                    Step {stepNumber} of {steps.length}
+                </ThemedText>
+                <ThemedText type="note" color="inkSoft" tabular>
+                    {countArrivals(steps.slice(0, done))} moved, {countArrivals(steps.slice(done))} to go
+                </ThemedText>
+            </Row>
+            <ProgressLine label="Steps made" done={done} total={steps.length} />
+            <ThemedText type="note" color="inkSoft" numberOfLines={1} ellipsizeMode="middle">
+                {isChecking ? `Checking where ${name} is` : `Moving ${name} to ${to}`}
+            </ThemedText>
+        </Card>
+    );
+}
+
+export default function PlanRunning({ run }) {
+    const isConnected = useIsConnected();
+    const renumbering = useRenumbering();
+    const rows = runRows(run, useBondedDevices());
+    const [isAskingToStop, setIsAskingToStop] = useState(false);
+
+    // Android refuses to release the lock once its activity has gone, which is of no concern here.
+    useKeepAwake('renumbering', { suppressDeactivateWarnings: true });
+    // Without the link no further step is sent, and the wait may be long, so the user is free to go.
+    usePreventRemove(isConnected, () => setIsAskingToStop(true));
+
+    return (
+        <Screen
+            left={!isConnected && <BackButton />}
+            scrolls={false}
+            footer={
+                <PillButton
+                    kind="quiet"
+                    label={run.isStopping ? 'Stopping…' : 'Stop after this step'}
+                    busy={run.isStopping}
+                    onPress={renumbering.stopAfterStep}
+                />
+            }
+        >
+            <PlanList rows={rows} hint={IF_YOU_STOP}>
+                <PageHeading title="Renumbering" text="Keep Hopwise open until this finishes." />
+                <OfflineNotice text="The last step will be checked when the gateway is back." />
+                {run.steps.length > 0 && <Progress run={run} rows={rows} />}
+            </PlanList>
+            {isAskingToStop && !run.isStopping && (
+                <ConfirmSheet
+                    title="Stop renumbering?"
+                    text={IF_YOU_STOP}
+                    confirmLabel="Stop"
+                    onConfirm={renumbering.stopAfterStep}
+                    onClose={() => setIsAskingToStop(false)}
+                />
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,157 @@
+import { useRef } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import AddressMap from '../../../components/AddressMap';
+import BackButton from '../../../components/BackButton';
+import DeviceGone from '../../../components/DeviceGone';
+import Hint from '../../../components/Hint';
+import Icon from '../../../components/Icon';
+import NumberTag from '../../../components/NumberTag';
+import OfflineNotice from '../../../components/OfflineNotice';
+import PillButton from '../../../components/PillButton';
+import Row from '../../../components/Row';
+import Screen from '../../../components/Screen';
+import TextField from '../../../components/TextField';
+import ThemedText from '../../../components/ThemedText';
+import { fonts, radii, sizes, spacing } from '../../../constants/theme';
+import { useIsConnected, useNetwork } from '../../../hooks/useNetwork';
+import { ADDRESS_RANGE_TEXT, addressProblem } from '../../../utils/addresses';
+import { parseWholeNumber } from '../../../utils/numbers';
+import useBondedDevices from '../hooks/useBondedDevices';
+import useSaveAndGoBack from '../hooks/useSaveAndGoBack';
+import { describeRenumberError } from '../services/errors';
+import { moveDevice } from '../services/moveDevice';
+import AddressUsedNotice from './AddressUsedNotice';
+import { listStyles } from './listStyles';
+import ProblemNotice from './ProblemNotice';
+
+function CurrentAddress({ address }) {
+    return (
+        <View style={styles.current}>
+            <ThemedText type="note" color="inkSoft" style={styles.currentLabel} aria-hidden>
+                Current
+            </ThemedText>
+            <Row>
+                <NumberTag
+                    number={address}
+                    label={`Current address ${address}`}
+                    tone="old"
+                    type="subtitle"
+                    style={styles.currentTag}
+                />
+                <Icon name="arrow-right" color="inkMuted" />
+            </Row>
+        </View>
+    );
+}
+
+function AddressForm({ device, devices }) {
+    const network = useNetwork();
+    const isConnected = useIsConnected();
+    const scroller = useRef(null);
+    const { control } = useForm({ defaultValues: { address: '' } });
+    const { value: text, onChange: setText } = useController({ control, name: 'address' }).field;
+
+    const address = parseWholeNumber(text);
+    const holderOf = (wanted) => devices.find((other) => other !== device && other.address === wanted);
+    const holder = holderOf(address);
+    const canMove = isConnected && !addressProblem(address, devices);
+
+    const move = useSaveAndGoBack((options) => moveDevice(network, device.id, address, options), {
+        savedText: `${device.name} is now at address ${address}`,
+        failedTitle: `Could not renumber ${device.name}`,
+    });
+    const isLocked = !isConnected || move.busy;
+
+    function pick(picked) {
+        Keyboard.dismiss();
+        setText(String(picked));
+        // The holder is named above the map.
+        if (holderOf(picked)) scroller.current.scrollTo({ y: 0 });
+    }
+
+    function submit() {
+        Keyboard.dismiss();
+        if (canMove) move.run();
+    }
+
+    const footer = (
+        <>
+            <ProblemNotice problem={move.error && describeRenumberError(move.error)} />
+            {canMove && !move.error && (
+                <ThemedText type="note" color="inkSoft" centered>
+                    {device.name} moves from {device.address} to {address}
+                </ThemedText>
+            )}
+            <PillButton
+                label={move.isChecking ? 'Checking…' : 'Renumber'}
+                disabled={!canMove && !move.busy}
+                busy={move.busy}
+                onPress={submit}
+            />
+        </>
+    );
+
+    return (
+        <Screen
+            left={<BackButton icon="close" label="Close" />}
+            title={`Renumber ${device.name}`}
+            scrolls={false}
+            footer={footer}
+        >
+            <ScrollView
+                ref={scroller}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={listStyles.content}
+            >
+                <View style={listStyles.heading}>
+                    <OfflineNotice text="Renumbering needs the gateway." />
+                    <Row style={styles.addresses}>
+                        <CurrentAddress address={device.address} />
+                        <TextField
+                            label="New address"
+                            value={text}
+                            suffix={ADDRESS_RANGE_TEXT}
+                            problem={text.trim() === '' ? null : addressProblem(address, [])}
+                            help={address === device.address && !move.busy && 'That is its current address'}
+                            keyboardType="number-pad"
+                            editable={!isLocked}
+                            style={styles.field}
+                            onChangeText={setText}
+                            onSubmitEditing={submit}
+                        />
+                    </Row>
+                    {holder && (
+                        <AddressUsedNotice device={device} holder={holder} devices={devices} onPick={pick} />
+                    )}
+                    {isConnected && !device.online && (
+                        <Hint icon="access-point-off" color="warning">
+                            This device is offline. It must answer to move.
+                        </Hint>
+                    )}
+                </View>
+                <AddressMap
+                    holders={devices}
+                    current={device.address}
+                    chosen={address}
+                    disabled={isLocked}
+                    onPick={pick}
+                />
+            </ScrollView>
+        </Screen>
+    );
+}
+
+export default function RenumberDeviceScreen({ deviceId }) {
+    const devices = useBondedDevices();
+    const device = devices.find(({ id }) => id === deviceId);
+    return device ? <AddressForm device={device} devices={devices} /> : <DeviceGone />;
+}
+
+const styles = StyleSheet.create({
+    addresses: { alignItems: 'flex-start' },
+    current: { gap: spacing.dense },
+    currentLabel: { fontFamily: fonts.medium, paddingHorizontal: spacing.xs },
+    currentTag: { minWidth: 76, minHeight: sizes.control, borderRadius: radii.card },
+    field: { flex: 1 },
+});

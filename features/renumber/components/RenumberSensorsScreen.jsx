@@ -1,0 +1,148 @@
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import AddressTag from '../../../components/AddressTag';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import DeviceGone from '../../../components/DeviceGone';
+import Fill from '../../../components/Fill';
+import OfflineNotice from '../../../components/OfflineNotice';
+import OnlineDot from '../../../components/OnlineDot';
+import PageHeading from '../../../components/PageHeading';
+import PillButton from '../../../components/PillButton';
+import Row from '../../../components/Row';
+import Screen from '../../../components/Screen';
+import SectionHeading from '../../../components/SectionHeading';
+import ThemedText from '../../../components/ThemedText';
+import { sizes } from '../../../constants/theme';
+import useAction from '../../../hooks/useAction';
+import { useApp } from '../../../hooks/useApp';
+import { useDevice, useIsConnected, useNetwork } from '../../../hooks/useNetwork';
+import { isBonded } from '../../../utils/devices';
+import { countOf } from '../../../utils/numbers';
+import useSaveAndGoBack from '../hooks/useSaveAndGoBack';
+import { describeRenumberError } from '../services/errors';
+import { reorderSensors } from '../services/reorderSensors';
+import { assignIndexes, changesIndex } from '../utils/sensorOrder';
+import ProblemNotice from './ProblemNotice';
+import SensorOrderList from './SensorOrderList';
+
+// Two probes that read alike can be told apart by warming one and reading again.
+function ReadButton({ device, disabled }) {
+    const { toasts } = useApp();
+    const network = useNetwork();
+    const read = useAction(() =>
+        network
+            .readDevice(device.id)
+            .catch((error) => toasts.showError(error, `Could not read ${device.name}`)),
+    );
+    return (
+        <PillButton
+            kind="text"
+            compact
+            icon="refresh"
+            label="Read"
+            disabled={disabled}
+            busy={read.busy}
+            onPress={read.run}
+        />
+    );
+}
+
+function SensorOrderForm({ device }) {
+    const network = useNetwork();
+    const isConnected = useIsConnected();
+    const [sensorIds, setSensorIds] = useState([]);
+    const [blockedExit, setBlockedExit] = useState(null);
+
+    // Until the user moves a row, and if the device gains or loses a sensor, the order is the device's own.
+    const rows =
+        assignIndexes(device.sensors, sensorIds) ??
+        device.sensors.map((sensor) => ({ sensor, newIndex: sensor.index }));
+    const changedCount = rows.filter(changesIndex).length;
+    const reset = () => setSensorIds([]);
+
+    const save = useSaveAndGoBack((options) => reorderSensors(network, device.id, sensorIds, options), {
+        savedText: 'Sensors renumbered',
+        failedTitle: `Check the sensor order of ${device.name}`,
+    });
+    const isLocked = !isConnected || save.busy;
+    usePreventRemove(changedCount > 0 && !save.busy, setBlockedExit);
+
+    function discard() {
+        reset();
+        setBlockedExit(null);
+        blockedExit.repeat();
+    }
+
+    const footer = (
+        <>
+            <ProblemNotice problem={save.error && describeRenumberError(save.error)} />
+            {changedCount > 0 && !save.error && (
+                <ThemedText type="note" color="inkMuted" centered>
+                    {changedCount} of {rows.length} sensors get a new index
+                </ThemedText>
+            )}
+            <Row wraps>
+                <PillButton
+                    kind="quiet"
+                    icon="arrow-u-left-top"
+                    label="Reset"
+                    disabled={changedCount === 0 || save.busy}
+                    style={styles.half}
+                    onPress={reset}
+                />
+                <PillButton
+                    icon="check"
+                    label={save.isChecking ? 'Checking…' : 'Save'}
+                    disabled={!save.busy && (changedCount === 0 || !isConnected)}
+                    busy={save.busy}
+                    style={styles.half}
+                    onPress={save.run}
+                />
+            </Row>
+        </>
+    );
+
+    return (
+        <Screen right={<ReadButton device={device} disabled={isLocked} />} scrolls={false} footer={footer}>
+            <SensorOrderList key={rows.length} rows={rows} disabled={isLocked} onReorder={setSensorIds}>
+                <PageHeading
+                    title="Renumber sensors"
+                    text="Drag a handle to change the order. The new indexes are saved to the device."
+                />
+                <OfflineNotice text="Renumbering needs the gateway." />
+                <Row accessible>
+                    <AddressTag address={device.address} />
+                    <Fill>
+                        <ThemedText type="label">{device.name}</ThemedText>
+                        <OnlineDot device={device} detail={countOf(rows.length, 'sensor')} />
+                    </Fill>
+                </Row>
+                <SectionHeading title="Sensor">
+                    <ThemedText type="overline" color="inkMuted" aria-hidden style={styles.indexesHeading}>
+                        Old → new
+                    </ThemedText>
+                </SectionHeading>
+            </SensorOrderList>
+            {blockedExit && (
+                <ConfirmSheet
+                    title="Discard the new order?"
+                    text="It has not been saved to the device."
+                    confirmLabel="Discard"
+                    onConfirm={discard}
+                    onClose={() => setBlockedExit(null)}
+                />
+            )}
+        </Screen>
+    );
+}
+
+export default function RenumberSensorsScreen({ deviceId }) {
+    const device = useDevice(deviceId);
+    return device && isBonded(device) ? <SensorOrderForm device={device} /> : <DeviceGone />;
+}
+
+const styles = StyleSheet.create({
+    half: { flexGrow: 1 },
+    indexesHeading: { paddingRight: sizes.touch },
+});

@@ -1,0 +1,84 @@
+import { StyleSheet } from 'react-native';
+import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
+import Row from '../../../components/Row';
+import ThemedText from '../../../components/ThemedText';
+import { fonts, palette, radii, spacing } from '../../../constants/theme';
+import { useIsConnected } from '../../../hooks/useNetwork';
+
+function Action({ icon, label, disabled, onPress }) {
+    return (
+        <Card
+            aria-label={label}
+            disabled={disabled}
+            style={[styles.action, !disabled && styles.enabled]}
+            onPress={onPress}
+        >
+            <Icon name={icon} color={disabled ? 'inkMuted' : 'accent'} />
+            <ThemedText type="note" color={disabled ? 'inkMuted' : 'ink'} centered style={styles.label}>
+                {label}
+            </ThemedText>
+        </Card>
+    );
+}
+
+function hintFor(count, isConnected) {
+    if (!isConnected) return 'Gateway offline';
+    if (count === 0) return 'Tick the devices to move';
+    return count === 2 ? '' : 'Swap needs exactly 2';
+}
+
+export default function SelectionBar({ count, onSwap, onCloseGaps, onNumberFrom }) {
+    const isConnected = useIsConnected();
+    const disabled = !isConnected || count === 0;
+
+    return (
+        <>
+            <Row spread wraps style={styles.summary}>
+                <ThemedText type="label" tabular aria-live="polite">
+                    {count} selected
+                </ThemedText>
+                <ThemedText type="note" color="inkMuted">
+                    {hintFor(count, isConnected)}
+                </ThemedText>
+            </Row>
+            <Row gap={spacing.sm} style={styles.actions}>
+                <Action
+                    icon="swap-horizontal"
+                    label="Swap"
+                    disabled={disabled || count !== 2}
+                    onPress={onSwap}
+                />
+                <Action
+                    icon="arrow-collapse-vertical"
+                    label="Close gaps"
+                    disabled={disabled}
+                    onPress={onCloseGaps}
+                />
+                <Action
+                    icon="format-list-numbered"
+                    label="Number from…"
+                    disabled={disabled}
+                    onPress={onNumberFrom}
+                />
+            </Row>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    summary: { paddingHorizontal: spacing.xs, rowGap: 0 },
+    actions: { alignItems: 'stretch' },
+    action: {
+        flexGrow: 1,
+        flexShrink: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: spacing.xs,
+        minHeight: 64,
+        padding: spacing.sm,
+        borderRadius: radii.row,
+    },
+    enabled: { backgroundColor: palette.raised },
+    label: { fontFamily: fonts.semiBold },
+});
