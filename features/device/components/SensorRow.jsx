@@ -4,20 +4,12 @@ import PillButton from '../../../components/PillButton';
 import Row from '../../../components/Row';
 import SensorValue from '../../../components/SensorValue';
 import ThemedText from '../../../components/ThemedText';
-import useAction from '../../../hooks/useAction';
-import { useApp } from '../../../hooks/useApp';
-import { useNetwork } from '../../../hooks/useNetwork';
 import { describeQuantity } from '../../../utils/readings';
+import useRead from '../hooks/useRead';
 
 export default function SensorRow({ device, sensor, disabled }) {
-    const { toasts } = useApp();
-    const network = useNetwork();
     const { label } = describeQuantity(sensor.quantity);
-    const read = useAction(() =>
-        network
-            .readDevice(device.id, { sensorId: sensor.id })
-            .catch((error) => toasts.showError(error, `Could not read ${device.name}`)),
-    );
+    const read = useRead(device, sensor.id);
 
     return (
         <Row>

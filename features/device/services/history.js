@@ -1,0 +1,22 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { listChartReadings } from '../../../services/database/readings';
+
+// About two points of a phone's width.
+const BUCKET_MS = 10 * 60_000;
+
+const gapAt = (readAt) => ({ readAt, value: null });
+
+// A sensor's 24 h up to `now`, as { since, until, points }. A point whose value is null breaks the line,
+// and one at each end pins the time axis.
+export async function loadHistory(sql, sensorKey, { now, intervalSec }) {
+    const day = { since: now - millisecondsInDay, until: now };
+    const readings = await listChartReadings(sql, sensorKey, { ...day, bucketMs: BUCKET_MS });
+
+    // Points of neighbouring buckets can be two buckets apart with nothing missed between them.
+    const longestStepMs = 2 * Math.max(BUCKET_MS, intervalSec * 1000);
+    const line = readings.flatMap((reading, position) => {
+        const isAfterGap = position > 0 && reading.readAt - readings[position - 1].readAt > longestStepMs;
+        return isAfterGap ? [gapAt(reading.readAt - 1), reading] : [reading];
+    });
+    return { ...day, points: [gapAt(day.since), ...line, gapAt(day.until)] };
+}
