@@ -1,4 +1,4 @@
-import { formatAge, formatAsOf } from '../../utils/times';
+import { formatAge, formatAsOf, formatToTheSecond } from '../../utils/times';
 
 const at = (text) => new Date(text).getTime();
 const NOW = at('2027-03-20T14:02:30');
@@ -19,4 +19,11 @@ test.each([
     ['2027-03-12T09:05:00', 'as of 12 Mar, 09:05'],
 ])('a value from %s is "%s"', (time, words) => {
     expect(formatAsOf(at(time), NOW)).toBe(words);
+});
+
+test.each([
+    ['2027-03-20T09:05:07', '09:05:07'],
+    ['2027-03-12T09:05:07', '12 Mar, 09:05:07'],
+])('a log entry from %s shows "%s"', (time, words) => {
+    expect(formatToTheSecond(at(time), NOW)).toBe(words);
 });

@@ -1,0 +1,59 @@
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Card from '../../../components/Card';
+import Fill from '../../../components/Fill';
+import Icon from '../../../components/Icon';
+import Row from '../../../components/Row';
+import ThemedText from '../../../components/ThemedText';
+import { radii, spacing } from '../../../constants/theme';
+import { countOf } from '../../../utils/numbers';
+import useDeviceName from '../hooks/useDeviceName';
+import { describeAddress, DIRECTIONS, RESULTS } from '../utils/entryWords';
+
+function LogRow({ entry, time }) {
+    const router = useRouter();
+    const deviceName = useDeviceName(entry.hwId);
+    const direction = DIRECTIONS[entry.direction];
+    const result = RESULTS[entry.status];
+    const party = [describeAddress(entry.address), deviceName].filter(Boolean);
+    const length = countOf(entry.length, 'byte');
+
+    return (
+        <Card
+            aria-label={[direction.label, entry.command, ...party, result.label, length, time].join(', ')}
+            style={styles.card}
+            onPress={() => router.navigate(`/log/${entry.id}`)}
+        >
+            <Row gap={spacing.dense}>
+                <Icon name={direction.icon} size={16} color="inkSoft" />
+                <ThemedText type="caption" color="inkSoft" style={styles.direction}>
+                    {direction.label}
+                </ThemedText>
+                <Fill>
+                    <ThemedText type="mono">{entry.command}</ThemedText>
+                </Fill>
+                <ThemedText type="caption" color={result.color}>
+                    {result.label}
+                </ThemedText>
+            </Row>
+            <Row spread wraps gap={spacing.sm} style={styles.details}>
+                <ThemedText type="note" color="inkSoft" numberOfLines={1} style={styles.party}>
+                    {party.join(' · ')}
+                </ThemedText>
+                <ThemedText type="note" color="inkMuted" tabular>
+                    {length} · {time}
+                </ThemedText>
+            </Row>
+        </Card>
+    );
+}
+
+export default memo(LogRow);
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.xs, marginBottom: spacing.dense, padding: spacing.md, borderRadius: radii.row },
+    direction: { minWidth: 24 },
+    details: { rowGap: 0 },
+    party: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+});
