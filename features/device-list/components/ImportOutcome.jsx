@@ -6,6 +6,10 @@ import { countOf } from '../../../utils/numbers';
 import RemarkItem from './RemarkItem';
 import RowList from './RowList';
 
+// A misspelt heading also ends here, as its column is taken for an extra one.
+const NOTHING_DIFFERS =
+    'The columns headed Name or Address already match this network. No others are imported.';
+
 // Shown when the list has nothing left to change.
 export default function ImportOutcome({ renamedCount, skipped, footer }) {
     const title = renamedCount > 0 ? `${countOf(renamedCount, 'device')} renamed` : 'Nothing to change';
@@ -16,7 +20,7 @@ export default function ImportOutcome({ renamedCount, skipped, footer }) {
                 <EmptyState
                     picture={<Halo icon="check" tone="live" />}
                     title={title}
-                    text="Every row of the list matches this network."
+                    text={renamedCount > 0 ? 'This network now matches the list.' : NOTHING_DIFFERS}
                 />
             </Screen>
         );

@@ -19,7 +19,9 @@ export default function PreviewButtons({
 
     function openPlan() {
         draftMoves(network, moves);
-        router.navigate('/plan');
+        // The user comes back here only if names are still waiting.
+        if (renames.length > 0) router.navigate('/plan');
+        else router.replace('/plan');
     }
 
     function nextSteps() {

@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { renumberDraftOf } from '../../../services/network/renumberDraft';
 import { eventually, launchHomeWith, see, tap } from '../../support/screens';
 
 const HALL = { hwId: '0000000A', address: 1, name: 'Hall' };
@@ -39,14 +38,31 @@ test('confirming the preview renames the devices', async () => {
     expect(namesIn(network)).toEqual(['Loft', 'Hall']);
 });
 
-test('addresses that differ become a plan, and nothing is sent', async () => {
-    const { gateway, network } = await importRows('0000000A,9,Lobby', '0000000B,2,');
+test('addresses that differ open as a plan, and nothing is sent', async () => {
+    const { gateway } = await importRows('0000000A,9,Lobby', '0000000B,2,');
     await tap('Rename 1 device');
 
     await tap('Plan renumbering');
 
-    expect(renumberDraftOf(network).getState().draft.targets).toEqual([{ hwId: HALL.hwId, target: 9 }]);
+    await see('Renumber 1 device');
     expect(changesSentTo(gateway)).toEqual([]);
+});
+
+test("the plan gives each device the list's address, without the names if so asked", async () => {
+    const { gateway, network } = await importRows('0000000A,2,Lobby', '0000000B,1,');
+
+    await tap('Plan addresses only');
+    await tap('Renumber 2 devices');
+
+    await see('2 devices moved');
+    expect([gateway.nodeAt(1).hwId, gateway.nodeAt(2).hwId]).toEqual([LOFT.hwId, HALL.hwId]);
+    expect(namesIn(network)).toEqual(['Loft', 'Hall']);
+});
+
+test('a list that matches the network says that there is nothing to change', async () => {
+    await importRows('0000000A,1,Hall');
+
+    expect(await see('Nothing to change')).toBeOnTheScreen();
 });
 
 test('a list neither bonds the IDs it adds nor unbonds those it leaves out', async () => {
