@@ -1,0 +1,38 @@
+const LONGEST_BROADCAST_MS = 30_000;
+const LOOK_AGAIN_MS = 500;
+
+// Sets `rfChannel`, `txPower` or both. They are stored only when the gateway's `status` reports them.
+// Resolves with the devices that missed the change, or with null if the reply that lists them was lost.
+export async function changeRadio(network, { rfChannel, txPower }, onChecking) {
+    const record = () => network.store.getState().record;
+    const isOpen = () => network.store.getState().link.state !== 'closed';
+    // The request carries both values, so the one that the user left alone goes as the gateway has it.
+    const wanted = () => ({
+        rfChannel: rfChannel ?? record().rfChannel,
+        txPower: txPower ?? record().txPower,
+    });
+    const happened = () => wanted().rfChannel === record().rfChannel && wanted().txPower === record().txPower;
+
+    // `status` does not count a radio change as `changing`, so only time tells that one will never come.
+    async function waitForBroadcast(endsBy) {
+        onChecking?.();
+        while (!happened() && isOpen() && Date.now() < endsBy) {
+            await new Promise((resolve) => setTimeout(resolve, LOOK_AGAIN_MS));
+        }
+    }
+
+    async function send(gateway) {
+        // Without this, a new power could take back a channel that another phone has just set.
+        await network.refresh({ quiet: true });
+        const endsBy = Date.now() + LONGEST_BROADCAST_MS;
+        try {
+            return await gateway.setRadio(wanted());
+        } catch (error) {
+            if (error.kind === 'dropped') await waitForBroadcast(endsBy);
+            throw error;
+        }
+    }
+
+    const reply = await network.change({ send, happened, onChecking });
+    return reply ? network.bondedDevices().filter((device) => reply.missed.includes(device.address)) : null;
+}
