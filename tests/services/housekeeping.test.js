@@ -112,6 +112,19 @@ test('nothing is written once there is nothing left to delete', async () => {
     expect(write).not.toHaveBeenCalled();
 });
 
+test('a disk that cannot be written is reported once, not on every sweep', async () => {
+    const { app, network } = await hallAndLoft();
+    await app.closeNetwork();
+    await app.database.write((sql) => deleteNetwork(sql, network.id));
+    await app.database.read((sql) => sql.run('PRAGMA query_only = ON'));
+    const onToast = jest.fn();
+    app.toasts.store.subscribe(onToast);
+
+    await passTime(3 * A_SWEEP_MS);
+
+    expect(onToast).toHaveBeenCalledTimes(1);
+});
+
 test('stopping the app leaves no timer behind', async () => {
     const app = await startAppOn(newPhone());
     await passTime(A_SWEEP_MS);

@@ -13,7 +13,7 @@ export default function DeviceHeading({ device }) {
 
     return (
         <View>
-            <Row gap={spacing.xs}>
+            <Row gap={spacing.sm}>
                 <ThemedText type="title" role="heading" style={styles.name}>
                     {device.name}
                 </ThemedText>
@@ -22,7 +22,6 @@ export default function DeviceHeading({ device }) {
                     label="Rename"
                     color="accent"
                     disabled={!isConnected}
-                    style={styles.rename}
                     onPress={() => router.navigate(`/device/${device.id}/rename`)}
                 />
             </Row>
@@ -33,5 +32,4 @@ export default function DeviceHeading({ device }) {
 
 const styles = StyleSheet.create({
     name: { flexShrink: 1 },
-    rename: { backgroundColor: 'transparent' },
 });

@@ -4,12 +4,16 @@ import PillButton from '../../../components/PillButton';
 import Row from '../../../components/Row';
 import SensorValue from '../../../components/SensorValue';
 import ThemedText from '../../../components/ThemedText';
+import useNow from '../../../hooks/useNow';
 import { describeQuantity } from '../../../utils/readings';
+import { formatAsOf } from '../../../utils/times';
 import useRead from '../hooks/useRead';
 
 export default function SensorRow({ device, sensor, disabled }) {
     const { label } = describeQuantity(sensor.quantity);
     const read = useRead(device, sensor.id);
+    const now = useNow();
+    const isCached = disabled || !device.online;
 
     return (
         <Row>
@@ -18,7 +22,12 @@ export default function SensorRow({ device, sensor, disabled }) {
                 <ThemedText type="note" color="inkMuted">
                     {label}
                 </ThemedText>
-                <SensorValue sensor={sensor} cached={disabled || !device.online} />
+                <SensorValue sensor={sensor} cached={isCached} />
+                {isCached && (
+                    <ThemedText type="note" color="inkMuted">
+                        {formatAsOf(sensor.lastReadAt, now)}
+                    </ThemedText>
+                )}
             </Fill>
             <PillButton
                 kind="quiet"

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { listChartReadings } from '../../../services/database/readings';
 
-// About two points of a phone's width.
+// A phone's chart is too narrow to show anything finer.
 const BUCKET_MS = 10 * 60_000;
 
 const gapAt = (readAt) => ({ readAt, value: null });

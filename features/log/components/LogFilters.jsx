@@ -66,5 +66,5 @@ export default function LogFilters({ filter, onChange }) {
 }
 
 const styles = StyleSheet.create({
-    device: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+    device: { flexGrow: 1, maxWidth: '100%' },
 });

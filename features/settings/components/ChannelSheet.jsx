@@ -14,7 +14,7 @@ export default function ChannelSheet({ rfChannel, onConfirm, onClose }) {
 
     return (
         <ConfirmSheet
-            title={`Change to channel ${rfChannel}?`}
+            title={`Change to channel\u00a0${rfChannel}?`}
             text="A device that does not hear the change stays on the old channel, where it cannot be reached."
             confirmLabel="Change channel"
             disabled={!isConnected}

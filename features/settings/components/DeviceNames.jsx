@@ -1,12 +1,15 @@
-import Card from '../../../components/Card';
-import FactRow from '../../../components/FactRow';
+import AddressTag from '../../../components/AddressTag';
+import Fill from '../../../components/Fill';
+import Row from '../../../components/Row';
+import ThemedText from '../../../components/ThemedText';
 
 export default function DeviceNames({ devices }) {
-    return (
-        <Card>
-            {devices.map((device) => (
-                <FactRow key={device.id} label={`Address ${device.address}`} value={device.name} />
-            ))}
-        </Card>
-    );
+    return devices.map((device) => (
+        <Row key={device.id} accessible>
+            <AddressTag address={device.address} />
+            <Fill>
+                <ThemedText type="bodyStrong">{device.name}</ThemedText>
+            </Fill>
+        </Row>
+    ));
 }

@@ -39,7 +39,7 @@ function onlineTimeoutProblem(text, form) {
 
     const intervalSec = parseWholeNumber(form.intervalSec);
     if (isInRange(intervalSec, INTERVAL_SEC_RANGE) && parseWholeNumber(text) <= intervalSec) {
-        return `Make it longer than the ${intervalSec} s interval, or every device will show as offline between reads`;
+        return `Make it longer than the ${intervalSec} s interval, or devices go offline between reads`;
     }
     return rangeProblem(text, ONLINE_TIMEOUT_SEC_RANGE);
 }

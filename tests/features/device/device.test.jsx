@@ -101,6 +101,14 @@ test('nothing can be changed while the gateway is offline', async () => {
     }
 });
 
+test('a cached value says when it was read', async () => {
+    const { gateway } = await openHall();
+
+    gateway.stop();
+
+    expect(await see(/^as of .*\d\d:\d\d$/)).toBeOnTheScreen();
+});
+
 test('a device that is no longer bonded keeps its chart', async () => {
     const { gateway } = await openHall();
 
