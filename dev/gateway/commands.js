@@ -2,7 +2,7 @@
 import { Refusal } from './mesh.js';
 import { drift } from './units.js';
 
-const NO_ANSWER_MS = 2000;
+export const NO_ANSWER_MS = 2000;
 const FAILED_BOND_MS = 13_000;
 const BROADCAST_MS = 3000;
 const DISCOVERY_MS_PER_NODE = 700;

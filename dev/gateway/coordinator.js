@@ -20,7 +20,7 @@ export function createCoordinator({ mesh, wait }) {
     }
 
     // Resolves with the reply's data, or rejects with a Refusal. Sets `request.radioMs`.
-    return async function carryOut(request, { delayMs = 0 } = {}) {
+    async function carryOut(request, { delayMs = 0 } = {}) {
         if (!COMMANDS.includes(request.cmd) || !(request.args instanceof Object))
             throw new Refusal('invalid_request');
         if (request.cmd === 'status') return wait(delayMs).then(status);
@@ -41,5 +41,7 @@ export function createCoordinator({ mesh, wait }) {
         } finally {
             if (isChange) changesUnderWay -= 1;
         }
-    };
+    }
+
+    return { carryOut, isBusy: () => radio.pending > 0 };
 }

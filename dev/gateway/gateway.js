@@ -41,7 +41,7 @@ export async function startGateway({
     [...nodes, ...spares].forEach((description) => mesh.addUnit(description));
 
     const wait = async (ms) => ms > 0 && new Promise((resolve) => setTimeout(resolve, ms));
-    const carryOut = createCoordinator({ mesh, wait });
+    const { carryOut, isBusy } = createCoordinator({ mesh, wait });
     const faults = createFaults();
     let server = null;
 
@@ -61,6 +61,7 @@ export async function startGateway({
         port,
         mesh,
         faults,
+        isBusy,
         // Every request received, each with its `receivedAt`, and its `outcome` and `radioMs` once it has run.
         requests: [],
         requestsFor: (command) => gateway.requests.filter((request) => request.cmd === command),

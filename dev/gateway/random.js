@@ -8,6 +8,11 @@ export function createRandom(seed) {
         fraction,
         between,
         pick: (items) => items[between(0, items.length - 1)],
+        shuffled: (items) =>
+            items
+                .map((item) => ({ item, place: fraction() }))
+                .sort((first, second) => first.place - second.place)
+                .map(({ item }) => item),
         hex: (length) => Array.from({ length }, () => between(0, 15).toString(16).toUpperCase()).join(''),
     };
 }
