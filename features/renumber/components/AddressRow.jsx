@@ -17,7 +17,7 @@ function AddressRow({ hwId, name, address, isSelected, onToggle }) {
             style={styles.row}
             onPress={() => onToggle(hwId)}
         >
-            <AddressTag address={address} tone={isSelected ? 'current' : 'old'} />
+            <AddressTag address={address} tone="old" />
             <Row spread wraps gap={spacing.sm} style={styles.words}>
                 <ThemedText type="bodyStrong" style={styles.name}>
                     {name}

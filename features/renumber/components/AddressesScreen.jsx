@@ -42,10 +42,7 @@ export default function AddressesScreen({ listActions }) {
     }
 
     const ticked = new Set(selected);
-    const canSelectMore = selected.length === 0 || found.some((device) => !ticked.has(device));
-    const selectAll = canSelectMore
-        ? { label: 'Select all', onPress: () => add(found) }
-        : { label: 'Clear', onPress: clear };
+    const hasUnticked = found.some((device) => !ticked.has(device));
 
     function renderLine({ item: { gap, device } }) {
         if (gap) return <GapLine {...gap} />;
@@ -69,11 +66,20 @@ export default function AddressesScreen({ listActions }) {
     return (
         <Screen
             title="Addresses"
-            right={<PillButton kind="text" compact {...selectAll} />}
+            right={
+                <PillButton
+                    kind="text"
+                    compact
+                    label="Select all"
+                    disabled={!hasUnticked}
+                    onPress={() => add(found)}
+                />
+            }
             scrolls={false}
             footer={
                 <SelectionBar
                     count={selected.length}
+                    onClear={clear}
                     onSwap={() => openPlan(swapDraft(...selected))}
                     onCloseGaps={() => openPlan(closeGapsDraft(selected, devices))}
                     onNumberFrom={() => setIsNumbering(true)}

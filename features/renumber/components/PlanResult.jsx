@@ -13,7 +13,7 @@ import { useOpenPlan } from '../hooks/useRenumbering';
 import useUnfinishedChoices from '../hooks/useUnfinishedChoices';
 import { describeRenumberError } from '../services/errors';
 import { undoDraft } from '../utils/drafts';
-import { unmetTargets } from '../utils/planner';
+import { arrivalsIn, unmetTargets } from '../utils/planner';
 import { runRows } from '../utils/planRows';
 import PlanList from './PlanList';
 import ProblemNotice from './ProblemNotice';
@@ -25,7 +25,7 @@ function Finished({ run, devices }) {
     const openPlan = useOpenPlan();
     const isConnected = useIsConnected();
     const undo = undoDraft(run.targets, devices);
-    const movedCount = run.steps.filter((step) => !step.parks).length;
+    const movedCount = arrivalsIn(run.steps).length;
 
     const footer = (
         <Row wraps>
@@ -60,7 +60,7 @@ function Finished({ run, devices }) {
 }
 
 function CutShort({ run, devices }) {
-    const { resume, putBack, leaveAsIs } = useUnfinishedChoices({ onLeft: useGoBack() });
+    const { resume, putBack, leaveAsIs } = useUnfinishedChoices(run.targets, { onLeft: useGoBack() });
     const rows = runRows(run, devices);
 
     const footer = (

@@ -10,9 +10,9 @@ import ThemedText from '../../../components/ThemedText';
 import { palette, radii, spacing } from '../../../constants/theme';
 
 const LOOKS = {
-    planned: { color: 'inkSoft' },
-    offline: { color: 'warning', icon: 'access-point-off' },
-    waiting: { color: 'inkMuted', icon: 'dots-circle' },
+    planned: { color: 'inkSoft', showsId: true },
+    offline: { color: 'warning', icon: 'access-point-off', showsId: true },
+    waiting: { color: 'inkMuted', icon: 'circle-outline' },
     moving: { color: 'accent' },
     parked: { color: 'warning', icon: 'pause-circle-outline' },
     strayed: { color: 'warning', icon: 'alert-circle-outline' },
@@ -22,7 +22,7 @@ const LOOKS = {
 
 // The rows of a plan join up into one card.
 function PlanRow({ hwId, name, from, to, status, text, isFirst, isLast }) {
-    const { color, icon } = LOOKS[status];
+    const { color, icon, showsId } = LOOKS[status];
     const spoken = [name, `${from ?? 'no address'} to ${to}`, text].filter(Boolean).join(', ');
 
     return (
@@ -37,9 +37,11 @@ function PlanRow({ hwId, name, from, to, status, text, isFirst, isLast }) {
                 <Fill>
                     <ThemedText type="bodyStrong">{name}</ThemedText>
                     <Row wraps gap={spacing.sm} style={styles.details}>
-                        <ThemedText type="mono" color="inkMuted">
-                            {hwId}
-                        </ThemedText>
+                        {showsId && (
+                            <ThemedText type="mono" color="inkMuted">
+                                {hwId}
+                            </ThemedText>
+                        )}
                         {Boolean(text) && (
                             <ThemedText type="note" color={color}>
                                 {text}

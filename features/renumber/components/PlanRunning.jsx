@@ -14,12 +14,17 @@ import ThemedText from '../../../components/ThemedText';
 import { useIsConnected } from '../../../hooks/useNetwork';
 import useBondedDevices from '../hooks/useBondedDevices';
 import { useRenumbering } from '../hooks/useRenumbering';
+import { arrivalsIn } from '../utils/planner';
 import { runRows } from '../utils/planRows';
 import PlanList from './PlanList';
 
 const IF_YOU_STOP = 'If you stop, devices that have already moved keep their new address.';
 
-const countArrivals = (steps) => steps.filter((step) => !step.parks).length;
+function KeepAwake() {
+    // Android refuses to release the lock once its activity has gone, which is of no concern here.
+    useKeepAwake('renumbering', { suppressDeactivateWarnings: true });
+    return null;
+}
 
 // It names the step under way, whose row may be far down a long list.
 function Progress({ run: { steps, done, isChecking }, rows }) {
@@ -34,7 +39,8 @@ function Progress({ run: { steps, done, isChecking }, rows }) {
                     Step {stepNumber} of {steps.length}
                 </ThemedText>
                 <ThemedText type="note" color="inkSoft" tabular>
-                    {countArrivals(steps.slice(0, done))} moved, {countArrivals(steps.slice(done))} to go
+                    {arrivalsIn(steps.slice(0, done)).length} moved, {arrivalsIn(steps.slice(done)).length} to
+                    go
                 </ThemedText>
             </Row>
             <ProgressLine label="Steps made" done={done} total={steps.length} />
@@ -51,8 +57,6 @@ export default function PlanRunning({ run }) {
     const rows = runRows(run, useBondedDevices());
     const [isAskingToStop, setIsAskingToStop] = useState(false);
 
-    // Android refuses to release the lock once its activity has gone, which is of no concern here.
-    useKeepAwake('renumbering', { suppressDeactivateWarnings: true });
     // Without the link no further step is sent, and the wait may be long, so the user is free to go.
     usePreventRemove(isConnected, () => setIsAskingToStop(true));
 
@@ -69,6 +73,7 @@ export default function PlanRunning({ run }) {
                 />
             }
         >
+            {isConnected && <KeepAwake />}
             <PlanList rows={rows} hint={IF_YOU_STOP}>
                 <PageHeading title="Renumbering" text="Keep Hopwise open until this finishes." />
                 <OfflineNotice text="The last step will be checked when the gateway is back." />
@@ -79,6 +84,7 @@ export default function PlanRunning({ run }) {
                     title="Stop renumbering?"
                     text={IF_YOU_STOP}
                     confirmLabel="Stop"
+                    cancelLabel="Keep going"
                     onConfirm={renumbering.stopAfterStep}
                     onClose={() => setIsAskingToStop(false)}
                 />

@@ -3,8 +3,11 @@ import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import ThemedText from '../../../components/ThemedText';
+import useAction from '../../../hooks/useAction';
+import { useIsConnected, useNetwork } from '../../../hooks/useNetwork';
 import { formatAddressRange } from '../../../utils/addresses';
 import { countOf } from '../../../utils/numbers';
+import { arrivalsIn } from '../utils/planner';
 
 function Figure({ value, label }) {
     return (
@@ -19,9 +22,23 @@ function Figure({ value, label }) {
     );
 }
 
+// Auto-read runs only on Home, so a healthy device can seem offline merely for not having been asked.
+function OfflineDevices({ rows }) {
+    const isConnected = useIsConnected();
+    const check = useAction(useNetwork().readAll);
+    return (
+        <Notice
+            icon="access-point-off"
+            title={rows.length === 1 ? `${rows[0].name} is offline` : `${rows.length} devices are offline`}
+            text="A device must answer to move. The plan stops at the first that does not."
+            actions={[{ label: 'Check again', disabled: !isConnected, busy: check.busy, onPress: check.run }]}
+        />
+    );
+}
+
 // The size of a plan that has at least one step, and what may get in its way.
 export default function PlanSummary({ steps, rows }) {
-    const arrivals = steps.filter((step) => !step.parks).map((step) => step.to);
+    const arrivals = arrivalsIn(steps).map((step) => step.to);
     const parkedCount = steps.length - arrivals.length;
     const offline = rows.filter((row) => row.status === 'offline');
 
@@ -45,17 +62,7 @@ export default function PlanSummary({ steps, rows }) {
                     </ThemedText>
                 )}
             </Card>
-            {offline.length > 0 && (
-                <Notice
-                    icon="access-point-off"
-                    title={
-                        offline.length === 1
-                            ? `${offline[0].name} is offline`
-                            : `${offline.length} devices are offline`
-                    }
-                    text="A device must answer to move. The plan stops at the first that does not."
-                />
-            )}
+            {offline.length > 0 && <OfflineDevices rows={offline} />}
         </>
     );
 }

@@ -78,7 +78,7 @@ function AddressForm({ device, devices }) {
     const footer = (
         <>
             <ProblemNotice problem={move.error && describeRenumberError(move.error)} />
-            {canMove && !move.error && (
+            {canMove && (
                 <ThemedText type="note" color="inkSoft" centered>
                     {device.name} moves from {device.address} to {address}
                 </ThemedText>

@@ -10,7 +10,7 @@ import { unmetTargets } from '../utils/planner';
 
 function Unfinished({ unfinished }) {
     const isConnected = useIsConnected();
-    const { resume, putBack, leaveAsIs } = useUnfinishedChoices();
+    const { resume, putBack, leaveAsIs } = useUnfinishedChoices(unfinished);
     const toMove = useNetworkState(
         (state) => unmetTargets(state.devices.filter(isBonded), unfinished).length,
     );

@@ -1,9 +1,8 @@
-import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import AddressTag from '../../../components/AddressTag';
-import ConfirmSheet from '../../../components/ConfirmSheet';
 import DeviceGone from '../../../components/DeviceGone';
+import DiscardGuard from '../../../components/DiscardGuard';
 import Fill from '../../../components/Fill';
 import OfflineNotice from '../../../components/OfflineNotice';
 import OnlineDot from '../../../components/OnlineDot';
@@ -15,7 +14,6 @@ import SectionHeading from '../../../components/SectionHeading';
 import ThemedText from '../../../components/ThemedText';
 import { sizes } from '../../../constants/theme';
 import useAction from '../../../hooks/useAction';
-import { useApp } from '../../../hooks/useApp';
 import { useDevice, useIsConnected, useNetwork } from '../../../hooks/useNetwork';
 import { isBonded } from '../../../utils/devices';
 import { countOf } from '../../../utils/numbers';
@@ -26,58 +24,41 @@ import { assignIndexes, changesIndex } from '../utils/sensorOrder';
 import ProblemNotice from './ProblemNotice';
 import SensorOrderList from './SensorOrderList';
 
-// Two probes that read alike can be told apart by warming one and reading again.
-function ReadButton({ device, disabled }) {
-    const { toasts } = useApp();
-    const network = useNetwork();
-    const read = useAction(() =>
-        network
-            .readDevice(device.id)
-            .catch((error) => toasts.showError(error, `Could not read ${device.name}`)),
-    );
-    return (
-        <PillButton
-            kind="text"
-            compact
-            icon="refresh"
-            label="Read"
-            disabled={disabled}
-            busy={read.busy}
-            onPress={read.run}
-        />
-    );
-}
-
 function SensorOrderForm({ device }) {
     const network = useNetwork();
     const isConnected = useIsConnected();
     const [sensorIds, setSensorIds] = useState([]);
-    const [blockedExit, setBlockedExit] = useState(null);
 
     // Until the user moves a row, and if the device gains or loses a sensor, the order is the device's own.
     const rows =
         assignIndexes(device.sensors, sensorIds) ??
         device.sensors.map((sensor) => ({ sensor, newIndex: sensor.index }));
     const changedCount = rows.filter(changesIndex).length;
-    const reset = () => setSensorIds([]);
 
     const save = useSaveAndGoBack((options) => reorderSensors(network, device.id, sensorIds, options), {
         savedText: 'Sensors renumbered',
         failedTitle: `Check the sensor order of ${device.name}`,
     });
+    // Two probes that read alike can be told apart by warming one and reading again.
+    const read = useAction(() => network.readDevice(device.id));
+    const error = save.error ?? read.error;
     const isLocked = !isConnected || save.busy;
-    usePreventRemove(changedCount > 0 && !save.busy, setBlockedExit);
 
-    function discard() {
-        reset();
-        setBlockedExit(null);
-        blockedExit.repeat();
-    }
-
+    const readButton = (
+        <PillButton
+            kind="text"
+            compact
+            icon="refresh"
+            label="Read"
+            disabled={isLocked}
+            busy={read.busy}
+            onPress={read.run}
+        />
+    );
     const footer = (
         <>
-            <ProblemNotice problem={save.error && describeRenumberError(save.error)} />
-            {changedCount > 0 && !save.error && (
+            <ProblemNotice problem={error && describeRenumberError(error)} />
+            {changedCount > 0 && !error && (
                 <ThemedText type="note" color="inkMuted" centered>
                     {changedCount} of {rows.length} sensors get a new index
                 </ThemedText>
@@ -89,7 +70,7 @@ function SensorOrderForm({ device }) {
                     label="Reset"
                     disabled={changedCount === 0 || save.busy}
                     style={styles.half}
-                    onPress={reset}
+                    onPress={() => setSensorIds([])}
                 />
                 <PillButton
                     icon="check"
@@ -104,7 +85,7 @@ function SensorOrderForm({ device }) {
     );
 
     return (
-        <Screen right={<ReadButton device={device} disabled={isLocked} />} scrolls={false} footer={footer}>
+        <Screen right={readButton} scrolls={false} footer={footer}>
             <SensorOrderList key={rows.length} rows={rows} disabled={isLocked} onReorder={setSensorIds}>
                 <PageHeading
                     title="Renumber sensors"
@@ -124,15 +105,11 @@ function SensorOrderForm({ device }) {
                     </ThemedText>
                 </SectionHeading>
             </SensorOrderList>
-            {blockedExit && (
-                <ConfirmSheet
-                    title="Discard the new order?"
-                    text="It has not been saved to the device."
-                    confirmLabel="Discard"
-                    onConfirm={discard}
-                    onClose={() => setBlockedExit(null)}
-                />
-            )}
+            <DiscardGuard
+                hasChanges={changedCount > 0 && !save.busy}
+                title="Discard the new order?"
+                text="It has not been saved to the device."
+            />
         </Screen>
     );
 }

@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
+import Fill from '../../../components/Fill';
 import Icon from '../../../components/Icon';
+import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import ThemedText from '../../../components/ThemedText';
-import { fonts, palette, radii, spacing } from '../../../constants/theme';
+import { fonts, palette, radii, sizes, spacing } from '../../../constants/theme';
 import { useIsConnected } from '../../../hooks/useNetwork';
 
 function Action({ icon, label, disabled, onPress }) {
@@ -25,22 +27,25 @@ function Action({ icon, label, disabled, onPress }) {
 function hintFor(count, isConnected) {
     if (!isConnected) return 'Gateway offline';
     if (count === 0) return 'Tick the devices to move';
-    return count === 2 ? '' : 'Swap needs exactly 2';
+    return count === 2 ? 'You see the plan first' : 'Swap needs exactly 2';
 }
 
-export default function SelectionBar({ count, onSwap, onCloseGaps, onNumberFrom }) {
+export default function SelectionBar({ count, onClear, onSwap, onCloseGaps, onNumberFrom }) {
     const isConnected = useIsConnected();
     const disabled = !isConnected || count === 0;
 
     return (
         <>
-            <Row spread wraps style={styles.summary}>
-                <ThemedText type="label" tabular aria-live="polite">
-                    {count} selected
-                </ThemedText>
-                <ThemedText type="note" color="inkMuted">
-                    {hintFor(count, isConnected)}
-                </ThemedText>
+            <Row style={styles.summary}>
+                <Fill>
+                    <ThemedText type="label" tabular aria-live="polite">
+                        {count} selected
+                    </ThemedText>
+                    <ThemedText type="note" color="inkMuted">
+                        {hintFor(count, isConnected)}
+                    </ThemedText>
+                </Fill>
+                {count > 0 && <IconButton icon="close" label="Clear selection" onPress={onClear} />}
             </Row>
             <Row gap={spacing.sm} style={styles.actions}>
                 <Action
@@ -67,7 +72,7 @@ export default function SelectionBar({ count, onSwap, onCloseGaps, onNumberFrom 
 }
 
 const styles = StyleSheet.create({
-    summary: { paddingHorizontal: spacing.xs, rowGap: 0 },
+    summary: { minHeight: sizes.touch, paddingLeft: spacing.xs },
     actions: { alignItems: 'stretch' },
     action: {
         flexGrow: 1,

@@ -1,14 +1,13 @@
 import { useApp } from '../../../hooks/useApp';
 import { useIsConnected, useNetwork } from '../../../hooks/useNetwork';
 import { putBackDraft, resumeDraft } from '../utils/drafts';
-import { useOpenPlan, useRenumbering, useRenumberingState } from './useRenumbering';
+import { useOpenPlan, useRenumbering } from './useRenumbering';
 
 // The three ways on from an unfinished renumbering, each as the props of a button.
-export default function useUnfinishedChoices({ onLeft } = {}) {
+export default function useUnfinishedChoices(unfinished, { onLeft } = {}) {
     const { toasts } = useApp();
     const network = useNetwork();
     const renumbering = useRenumbering();
-    const unfinished = useRenumberingState((state) => state.unfinished);
     const openPlan = useOpenPlan();
     const disabled = !useIsConnected();
 

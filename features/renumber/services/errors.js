@@ -2,8 +2,8 @@ import { describeError } from '../../../services/errorMessages';
 
 // An obstacle that the phone found by itself. Unlike a gateway's refusal, it can name the devices concerned.
 export class RenumberError extends Error {
-    constructor({ title, text }, cause) {
-        super(title, { cause });
+    constructor({ title, text }) {
+        super(title);
         this.name = 'RenumberError';
         this.description = { title, text };
     }

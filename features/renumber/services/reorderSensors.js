@@ -25,7 +25,7 @@ async function enumerate(network, deviceId) {
     try {
         await network.readDevice(deviceId, { enumerate: true });
     } catch (error) {
-        throw error instanceof GatewayError ? new RenumberError(UNCONFIRMED, error) : error;
+        throw error instanceof GatewayError ? new RenumberError(UNCONFIRMED) : error;
     }
     return network.deviceToAddress(deviceId).sensors;
 }

@@ -47,7 +47,7 @@ function toRows({ targets, steps }, devices, describe) {
     });
 }
 
-// A plan that is refused has no steps to say where its devices are, so each is asked.
+// A refused plan has no steps, so `from` comes from the device itself.
 export function previewRows(plan, devices) {
     return toRows(plan, devices, (device, journey) => ({
         from: device?.address ?? null,

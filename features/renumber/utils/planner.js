@@ -73,7 +73,10 @@ export function planMoves(devices, targets) {
     const addressOf = new Map(devices.map((device) => [device.hwId, device.address]));
     const used = new Set(addressOf.values());
     const steps = [];
-    let waiting = unmetTargets(devices, targets);
+    const isOffline = ({ hwId }) => !deviceWith.get(hwId).online;
+    const unmet = unmetTargets(devices, targets);
+    // Offline devices go last, so that one that fails holds up as few others as possible.
+    let waiting = [...unmet.filter((entry) => !isOffline(entry)), ...unmet.filter(isOffline)];
 
     function move({ hwId, target }, to) {
         const from = addressOf.get(hwId);
@@ -89,11 +92,14 @@ export function planMoves(devices, targets) {
             move(ready, ready.target);
             waiting = waiting.filter((entry) => entry !== ready);
         } else {
-            // Only cycles are left. An offline device goes first: if it fails, its cycle is still whole.
-            const parked = waiting.find(({ hwId }) => !deviceWith.get(hwId).online) ?? waiting[0];
+            // Only cycles are left. Here an offline device goes first: if it fails, nothing is left parked.
+            const parked = waiting.find(isOffline) ?? waiting[0];
             // The highest free address is the last that anyone would be offered for a new device.
             move(parked, ALL_ADDRESSES.filter((address) => !used.has(address)).at(-1));
         }
     }
     return steps;
 }
+
+// The steps that bring a device to its target: one for each device that moves.
+export const arrivalsIn = (steps) => steps.filter((step) => !step.parks);
