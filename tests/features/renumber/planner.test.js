@@ -92,6 +92,14 @@ test('a swap goes by way of the highest free address', () => {
     ]);
 });
 
+test('an offline device moves after those that do not depend on it', () => {
+    const [first, second] = devicesAt([1, 2]);
+
+    const steps = planMoves([{ ...first, online: false }, second], targetsOf({ 1: 11, 2: 12 }));
+
+    expect(steps.map((step) => step.from)).toEqual([2, 1]);
+});
+
 test('a cycle starts with its offline device, so that a failure leaves nothing parked', () => {
     const [first, second] = devicesAt([1, 2]);
 

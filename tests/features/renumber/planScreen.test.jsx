@@ -1,0 +1,127 @@
+import { act, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
+import { markSeen } from '../../../services/database/devices';
+import { see, tap, wait } from '../../support/screens';
+import { button, goOffline, launchPlan, seeLabel } from './screens';
+import { addressesOn, roomsAt } from './support';
+
+jest.mock('expo-keep-awake');
+
+const launchSwap = () => launchPlan(roomsAt(1, 2), { 1: 2, 2: 1 });
+
+async function launchSwapWithRoom2Unheard() {
+    const { network } = await launchSwap();
+    await act(() => network.saveDevices((sql) => markSeen(sql, [{ id: network.deviceAt(2).id, seenAt: 1 }])));
+}
+
+async function startSlowSwap() {
+    const world = await launchSwap();
+    world.gateway.faults.set('renumber', 'slow', { delayMs: 8000, times: 1 });
+    await tap('Renumber 2 devices');
+    await see('Step 1 of 3');
+    return world;
+}
+
+test('the preview counts the steps and sends nothing', async () => {
+    const { gateway } = await launchSwap();
+
+    await wait(1000);
+
+    expect(screen.getByLabelText('3 steps')).toBeVisible();
+    expect(gateway.requestsFor('renumber')).toEqual([]);
+});
+
+test('the preview points out a device that is offline', async () => {
+    await launchSwapWithRoom2Unheard();
+
+    expect(await see('Room 2 is offline')).toBeVisible();
+});
+
+test('Check again clears a device that only seemed offline', async () => {
+    await launchSwapWithRoom2Unheard();
+
+    await tap('Check again');
+
+    expect(await seeLabel('Room 2, 2 to 1')).toBeVisible();
+});
+
+test('the preview follows a device that another phone moves', async () => {
+    const { gateway } = await launchSwap();
+
+    gateway.moveNode(1, 7);
+
+    expect(await seeLabel('Room 1, 7 to 2')).toBeVisible();
+});
+
+test('the preview refuses a plan once another phone takes one of its targets', async () => {
+    const { gateway } = await launchPlan(roomsAt(1, 2), { 1: 9 });
+
+    gateway.moveNode(2, 9);
+
+    expect(await see('Address 9 is used by Room 2')).toBeVisible();
+    expect(button('Renumber 1 device')).toBeDisabled();
+});
+
+test('a plan cannot be started while the gateway is offline', async () => {
+    const { gateway } = await launchSwap();
+
+    await goOffline(gateway);
+
+    expect(button('Renumber 2 devices')).toBeDisabled();
+});
+
+test('each row shows its progress', async () => {
+    await startSlowSwap();
+
+    expect(await seeLabel('Room 1, 1 to 2, Moving…')).toBeVisible();
+    expect(await seeLabel('Room 2, 2 to 1, Waiting')).toBeVisible();
+    expect(await seeLabel('Room 2, 2 to 1, Moved')).toBeVisible();
+});
+
+test('the screen is kept awake once a plan runs', async () => {
+    useKeepAwake.mockClear();
+
+    await startSlowSwap();
+
+    expect(useKeepAwake).toHaveBeenCalledWith('renumbering', expect.anything());
+});
+
+test('stopping shows where every device is, a parked one included', async () => {
+    await startSlowSwap();
+
+    await tap('Stop after this step');
+
+    expect(await seeLabel('Room 2, 2 to 1, Still at 2')).toBeVisible();
+    expect(await seeLabel('Room 1, 1 to 2, Parked at 239')).toBeVisible();
+});
+
+test('going back while a plan runs asks whether to stop it', async () => {
+    await startSlowSwap();
+
+    await act(() => router.back());
+
+    expect(await see('Stop renumbering?')).toBeOnTheScreen();
+});
+
+test('a failed step is shown on its row, with the cause', async () => {
+    const { gateway } = await launchSwap();
+    gateway.nodeAt(2).dead = true;
+
+    await tap('Renumber 2 devices');
+
+    expect(await see('Device unreachable')).toBeVisible();
+    expect(await seeLabel('Room 2, 2 to 1, Failed, still at 2')).toBeVisible();
+});
+
+test('a finished plan can be undone from its result', async () => {
+    const { gateway } = await launchSwap();
+    await tap('Renumber 2 devices');
+
+    await tap('Undo');
+    await tap('Renumber 2 devices');
+    await tap('Done');
+
+    expect(await seeLabel('Addresses')).toBeVisible();
+    expect(addressesOn(gateway)).toEqual([1, 2]);
+});
