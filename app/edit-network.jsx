@@ -3,5 +3,5 @@ import EditNetworkScreen from '../features/networks/components/EditNetworkScreen
 
 export default function EditNetworkRoute() {
     const { networkId } = useLocalSearchParams();
-    return <EditNetworkScreen networkId={networkId} />;
+    return <EditNetworkScreen networkId={String(networkId)} />;
 }

@@ -1,6 +1,7 @@
 import { usePreventRemove, useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import DiscardGuard from '../../../components/DiscardGuard';
 import { DEFAULT_PORT } from '../../../constants/limits';
 import useNetworkForm from '../hooks/useNetworkForm';
 import useScreenJob from '../hooks/useScreenJob';
@@ -8,7 +9,6 @@ import { createConnectFlow } from '../services/connectFlow';
 import { createGatewaySearch } from '../services/gatewaySearch';
 import ConnectFailure from './ConnectFailure';
 import ConnectForm from './ConnectForm';
-import DiscardGuard from './DiscardGuard';
 import GatewaySheet from './GatewaySheet';
 
 // `intent` is 'join' or 'create'. The form and the search live here, so that they outlast a failure.
@@ -36,7 +36,11 @@ export default function ConnectScreen({ intent }) {
             {(step === 'empty' || step === 'inUse') && (
                 <GatewaySheet intent={intent} flow={flow} onClose={closeSheet} />
             )}
-            <DiscardGuard hasUnsavedText={form.isDirty && step === 'form'} />
+            <DiscardGuard
+                hasChanges={form.isDirty && step === 'form'}
+                title="Discard what you typed?"
+                text="No network has been saved."
+            />
         </>
     );
 }

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
+import DiscardGuard from '../../../components/DiscardGuard';
 import ErrorNotice from '../../../components/ErrorNotice';
 import Hint from '../../../components/Hint';
 import IconButton from '../../../components/IconButton';
@@ -13,7 +14,6 @@ import useNetworkForm from '../hooks/useNetworkForm';
 import { editNetwork } from '../services/savedNetworks';
 import { givenName } from '../utils/networkNames';
 import DeleteNetworkSheet from './DeleteNetworkSheet';
-import DiscardGuard from './DiscardGuard';
 import NetworkFields from './NetworkFields';
 
 export default function EditNetworkForm({ network }) {
@@ -69,7 +69,7 @@ export default function EditNetworkForm({ network }) {
                     onClose={() => setStep('editing')}
                 />
             )}
-            <DiscardGuard hasUnsavedText={form.isDirty && !isDone} />
+            <DiscardGuard hasChanges={form.isDirty && !isDone} />
         </Screen>
     );
 }

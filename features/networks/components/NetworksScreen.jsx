@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import EmptyState from '../../../components/EmptyState';
@@ -10,7 +10,8 @@ import PillButton from '../../../components/PillButton';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import ThemedText from '../../../components/ThemedText';
-import useSavedNetworks from '../hooks/useSavedNetworks';
+import useStored from '../../../hooks/useStored';
+import { listNetworks } from '../../../services/database/networks';
 import DeleteNetworkSheet from './DeleteNetworkSheet';
 import NetworkList from './NetworkList';
 
@@ -23,7 +24,8 @@ const brand = (
 
 export default function NetworksScreen() {
     const router = useRouter();
-    const { networks, error, reload } = useSavedNetworks();
+    // Read again on coming back, as other screens add, edit and delete networks.
+    const { data: networks, error, tryAgain: reload } = useStored(listNetworks, useIsFocused());
     const [toDelete, setToDelete] = useState(null);
 
     const create = { icon: 'plus', onPress: () => router.navigate('/create') };

@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
+import { openNodeSocket } from '../../../dev/standIns/socket';
 import { nodesAt, savedNetworks } from '../../support/joining';
 import { launchConnect, submitEndpoint } from '../../support/joiningScreens';
-import { see, tap, type, wait } from '../../support/screens';
+import { launch, see, tap, type, wait } from '../../support/screens';
 import { webServer } from '../../support/strangers';
-import { gatewayWith } from '../../support/world';
+import { gatewayWith, newPhone } from '../../support/world';
 
 async function failToReachGateway(prepare) {
     const gateway = await gatewayWith(nodesAt(1));
@@ -80,11 +81,13 @@ describe('the form', () => {
 });
 
 describe('Find gateways', () => {
-    test('joins the gateway that is tapped', async () => {
+    test('leads from a fresh install to the devices in three taps, with nothing typed', async () => {
         const gateway = await gatewayWith(nodesAt(1, 2));
-        await launchConnect();
-        await type('Port', String(gateway.port));
+        // Tests run side by side, so none can have the default port to itself.
+        const openSocket = (url) => openNodeSocket(url.replace(':1438/', `:${gateway.port}/`));
+        await launch({ ...newPhone(), openSocket });
 
+        await tap('Connect to a network');
         await tap('Find gateways');
         await tap(/127\.0\.0\.1.*2 devices/);
 

@@ -105,7 +105,7 @@ describe('editing', () => {
         await type('Name (optional)', 'Annexe');
 
         await tap('Back');
-        await tap('Cancel');
+        await tap('Keep editing');
 
         expect(screen.getByLabelText('Name (optional)')).toHaveDisplayValue('Annexe');
     });
