@@ -16,10 +16,16 @@ export function createEnumerations({ store, attempts }) {
     const retryDelay = (device) =>
         Math.min(FIRST_RETRY_MS * 2 ** (attempts.of(device.id).failures - 1), SLOWEST_RETRY_MS);
 
-    // A request that went down with the link has no answer to wait for.
-    function mayBeSaving(device) {
-        const askedOnThisLink = attempts.of(device.id).askedAt >= store.getState().record.lastConnectedAt;
-        return askedOnThisLink && sinceAsked(device) <= JUST_ASKED_MS;
+    // A request that went down with the link counts as not yet made.
+    function isUnasked(device) {
+        const { askedAt } = attempts.of(device.id);
+        return askedAt === 0 || askedAt < store.getState().record.lastConnectedAt;
+    }
+
+    // Devices that have been asked come last, as their answers may only be waiting for slow storage.
+    function next() {
+        const candidates = waiting().filter((device) => !hasFailed(device));
+        return candidates.find(isUnasked) ?? candidates.find((device) => sinceAsked(device) > JUST_ASKED_MS);
     }
 
     function showProgress() {
@@ -31,7 +37,7 @@ export function createEnumerations({ store, attempts }) {
 
     return {
         showProgress,
-        next: () => waiting().find((device) => !hasFailed(device) && !mayBeSaving(device)),
+        next,
         nextRetry: () =>
             waiting().find((device) => hasFailed(device) && sinceAsked(device) > retryDelay(device)),
     };

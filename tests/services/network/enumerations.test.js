@@ -47,6 +47,16 @@ test("the user's own request goes ahead of the rest of the import", async () => 
     expect(unreadAddresses(network)).toEqual([3, 4, 5, 6, 7, 8, 9, 10]);
 });
 
+test('slow storage does not send the import back to devices that have answered', async () => {
+    const { gateway, network } = await startImport(nodesAt(...firstAddresses(30)));
+    await untilUnread(network, 29);
+
+    network.database.read(() => new Promise((resolve) => setTimeout(resolve, 10_000)));
+    await untilUnread(network, 0);
+
+    expect(enumerated(gateway)).toEqual(firstAddresses(30));
+});
+
 test('a dead device does not hold the import up', async () => {
     const { network } = await startImport([{ address: 1, dead: true }, ...nodesAt(2, 3)]);
 
