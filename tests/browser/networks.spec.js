@@ -8,6 +8,8 @@ async function swipeLeft(page, locator) {
 
     await touch('touchStart', pointAt(0));
     for (let distance = 20; distance <= 160; distance += 20) await touch('touchMove', pointAt(distance));
+    // A finger that lifts while moving starts a fling, and Chromium spends the next tap on stopping it.
+    await page.waitForTimeout(300);
     await touch('touchEnd', []);
 }
 

@@ -1,9 +1,7 @@
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
-import Fill from '../../../components/Fill';
 import PageHeading from '../../../components/PageHeading';
 import PillButton from '../../../components/PillButton';
-import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import useAnnouncement from '../../../hooks/useAnnouncement';
 import GatewayFinder from './GatewayFinder';
@@ -38,17 +36,18 @@ export default function ConnectForm({ intent, form, flow, search }) {
         search.start(port);
     }
 
-    const buttons = activity ? (
-        <Row>
-            <Fill>
-                <PillButton label="Connecting…" busy />
-            </Fill>
+    // Cancel goes above, where a double tap on Connect cannot hit it.
+    const buttons = (
+        <>
             {activity === 'connecting' && (
                 <PillButton kind="quiet" label="Cancel" onPress={flow.backToForm} />
             )}
-        </Row>
-    ) : (
-        <PillButton label={action} onPress={connect} />
+            <PillButton
+                label={activity ? 'Connecting…' : action}
+                busy={Boolean(activity)}
+                onPress={connect}
+            />
+        </>
     );
 
     return (

@@ -15,7 +15,7 @@ import { countOf } from '../../../utils/numbers';
 import useScreenJob from '../hooks/useScreenJob';
 import { createGatewaySearch } from '../services/gatewaySearch';
 import { editNetwork } from '../services/savedNetworks';
-import { whyOutOfReach } from '../utils/likelyCauses';
+import { whyMissing } from '../utils/likelyCauses';
 import { givenName } from '../utils/networkNames';
 import { whyNothingFound } from '../utils/searchMessages';
 import CheckList from './CheckList';
@@ -78,15 +78,13 @@ function NotFoundYet({ record, search }) {
         <Screen footer={buttons}>
             {reason ? (
                 <EmptyState picture={<Halo icon="radar" tone="warning" />} {...reason}>
-                    {state.phase === 'finished' && (
-                        <CheckList causes={whyOutOfReach(record.host, state.connection)} />
-                    )}
+                    {state.phase === 'finished' && <CheckList causes={whyMissing(record.host, state)} />}
                 </EmptyState>
             ) : (
                 <EmptyState
                     picture={<Halo icon="radar" tone="accent" />}
                     title="Finding the gateway"
-                    text={`The gateway of ${record.name} may have a new address on this Wi-Fi.`}
+                    text="It may have been given a new address on this Wi-Fi."
                 >
                     <SearchProgress search={search} />
                 </EmptyState>

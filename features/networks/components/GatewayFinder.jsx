@@ -29,7 +29,7 @@ export default function GatewayFinder({ search, busyHost, onFind, onChoose }) {
 
     return (
         <View style={styles.finder}>
-            <Row spread wraps gap={spacing.xs} style={styles.header}>
+            <Row gap={0} style={styles.header}>
                 <View style={styles.words}>
                     <ThemedText type="overline" color="inkMuted" role="heading">
                         On this Wi-Fi
@@ -40,7 +40,13 @@ export default function GatewayFinder({ search, busyHost, onFind, onChoose }) {
                         </ThemedText>
                     )}
                 </View>
-                <PillButton kind="tinted" compact disabled={Boolean(busyHost)} {...button} />
+                <PillButton
+                    kind="tinted"
+                    compact
+                    style={styles.button}
+                    disabled={Boolean(busyHost)}
+                    {...button}
+                />
             </Row>
             {gateways.map((gateway) => (
                 <FoundGatewayRow
@@ -60,5 +66,6 @@ export default function GatewayFinder({ search, busyHost, onFind, onChoose }) {
 const styles = StyleSheet.create({
     finder: { gap: spacing.dense },
     header: { paddingTop: spacing.sm, paddingBottom: spacing.dense },
-    words: { paddingLeft: spacing.xs },
+    words: { flex: 1, paddingLeft: spacing.xs },
+    button: { maxWidth: '60%' },
 });

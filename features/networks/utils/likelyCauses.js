@@ -71,7 +71,12 @@ export function whyOutOfReach(host, { isOnWifi, address, usesMobileData }) {
     ].filter(Boolean);
 }
 
-// The likeliest comes first.
+// For a gateway that a search did not find. If it found others, the permission is not at fault.
+export function whyMissing(host, { connection, gateways }) {
+    return whyOutOfReach(host, connection).filter((cause) => cause !== PERMISSION || gateways.length === 0);
+}
+
+// For a connection that failed. The likeliest comes first.
 export function likelyCauses({ symptom }, host, connection) {
     if (!symptom) return whyOutOfReach(host, connection);
     if (symptom === 'silent') return [STILL_STARTING, WRONG_PORT];

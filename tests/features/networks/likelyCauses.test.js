@@ -1,4 +1,4 @@
-import { whyOutOfReach } from '../../../features/networks/utils/likelyCauses';
+import { whyMissing, whyOutOfReach } from '../../../features/networks/utils/likelyCauses';
 import { whyNothingFound } from '../../../features/networks/utils/searchMessages';
 
 const ON_WIFI = { isOnWifi: true, address: '192.168.8.20', usesMobileData: false };
@@ -27,6 +27,12 @@ test('mobile data is named only while the phone is using it', () => {
 test('a host name is doubted, but an IP address is not', () => {
     expect(questions('maple.local', ON_WIFI)).toContain('Host name right?');
     expect(questions('192.168.8.40', ON_WIFI)).not.toContain('Host name right?');
+});
+
+test('the permission is not doubted once other gateways have answered', () => {
+    const causes = whyMissing('192.168.8.40', { connection: ON_WIFI, gateways: [{ host: '192.168.8.57' }] });
+
+    expect(causes.map((cause) => cause.question)).toEqual(['Same Wi-Fi?', 'Gateway switched on?']);
 });
 
 test('a Wi-Fi with no private address is not mistaken for no Wi-Fi', () => {
