@@ -5,7 +5,7 @@ import { deletePendingBond, listPendingBonds } from '../database/pendingBonds';
 import { GatewayError } from '../gateway/errors';
 import { perNetwork } from '../network/perNetwork';
 import { selectIsConnected } from '../network/store';
-import { hasFailed, isUnderWay, suggestNext } from './bonds';
+import { hasFailed, isUnderWay, isWaiting, suggestNext } from './bonds';
 import { followBond, runBond } from './runBond';
 import { bondedDeviceWithId } from './sendBond';
 import { fulfilPendingBond } from './storedNames';
@@ -34,6 +34,7 @@ function createBondQueue(network) {
         if (find(id)?.state !== 'waiting') return;
         await runBond(network, find(id), {
             takeKey: () => takeKey(id),
+            wasGivenUp: () => !keys.has(id),
             update: (fields) => update(id, fields),
         });
         keys.delete(id);
@@ -79,8 +80,8 @@ function createBondQueue(network) {
     }
 
     function giveUpWaiting() {
-        for (const { id } of bonds().filter((bond) => bond.state === 'waiting')) {
-            keys.delete(id);
+        keys.clear();
+        for (const { id } of bonds().filter(isWaiting)) {
             update(id, { state: 'failed', error: new GatewayError('offline') });
         }
     }

@@ -15,6 +15,9 @@ import { defaultNameAmong, givenName, nextName } from '../../utils/nameSuggestio
 const ENDED_STATES = ['bonded', 'unconfirmed', 'failed'];
 
 export const isUnderWay = (bond) => !ENDED_STATES.includes(bond.state);
+export const isWaiting = (bond) => bond.state === 'waiting';
+export const hasBonded = (bond) => bond.state === 'bonded';
+export const isUnconfirmed = (bond) => bond.state === 'unconfirmed';
 export const hasFailed = (bond) => bond.state === 'failed';
 
 export function bondName({ name, hwId }) {
@@ -28,7 +31,7 @@ export function holdersAmong(devices, bonds) {
 
 // The address and name that follow the last bond's. Those of a failed bond are left for its next try.
 export function suggestNext(devices, bonds) {
-    const last = bonds.at(-1);
+    const last = bonds.filter((bond) => !bond.replacesId).at(-1);
     const holders = holdersAmong(devices, bonds);
     const spokenFor = [...holders, ...bonds.filter(hasFailed)];
     return {

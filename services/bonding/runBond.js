@@ -8,7 +8,7 @@ const LOOK_AGAIN_MS = 500;
 const storedBond = (network, id) => network.database.read((sql) => findPendingBond(sql, id));
 
 // Resolves with the device's hwId.
-async function send(network, bond, { takeKey, update }) {
+async function send(network, bond, { takeKey, wasGivenUp, update }) {
     // Checked first, so that a working device is never unbonded for a replacement that has nowhere to go.
     const holder = network.deviceAt(bond.address);
     if (holder && holder.id !== bond.replacesId && holder.hwId !== bond.hwId)
@@ -17,6 +17,8 @@ async function send(network, bond, { takeKey, update }) {
     if (bond.replacesId) {
         update({ state: 'unbonding' });
         await retireDevice(network, bond.replacesId);
+        // Unbonding waits through a dropped link, and a bond is never sent late.
+        if (wasGivenUp()) throw new GatewayError('offline');
     }
 
     let { hwId } = bond;
@@ -49,11 +51,11 @@ async function fail(network, bond, error, update) {
     );
 }
 
-export async function runBond(network, bond, { takeKey, update }) {
+export async function runBond(network, bond, turn) {
     try {
-        await succeed(network, await send(network, bond, { takeKey, update }), update);
+        await succeed(network, await send(network, bond, turn), turn.update);
     } catch (error) {
-        await fail(network, bond, error, update);
+        await fail(network, bond, error, turn.update);
     }
 }
 

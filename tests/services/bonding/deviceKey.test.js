@@ -35,6 +35,15 @@ test("the log has none of a bond's bytes", async () => {
     expect(entries).toMatchObject([{ payloadHex: '' }, { payloadHex: '' }]);
 });
 
+test("another phone's key is not logged when the gateway announces it", async () => {
+    const { gateway, network } = await openQueueWith();
+
+    gateway.sendFrame(JSON.stringify({ event: 'keyUsed', key: SPARE.key }));
+    await passTime(500);
+
+    expect((await logOf(network)).at(-1).json).toBe('{"event":"keyUsed","key":"[hidden]"}');
+});
+
 test("a waiting device's key is not in the queue's store", async () => {
     const { network, add } = await openQueueWith();
 

@@ -51,6 +51,15 @@ test.each([
     ]);
 });
 
+test('the key is given up if the link drops while the old unit is unbonded', async () => {
+    const { gateway, replace } = await openWithOldUnit();
+    gateway.faults.set('unbond', 'dropAfter');
+
+    expect(await replace()).toMatchObject({ state: 'failed', error: { kind: 'offline' } });
+
+    expect(gateway.requestsFor('bond.smart')).toEqual([]);
+});
+
 test('a second try finishes a replacement whose bond failed', async () => {
     const { gateway, network, replace } = await openWithOldUnit();
     gateway.faults.set('bond.smart', 'refuse', { times: 1 });
