@@ -1,7 +1,8 @@
 import { MAX_NAME_LENGTH } from '../constants/limits';
-import { cleanName, defaultDeviceName, nameKey, nameLength } from './names';
+import { cleanName, defaultDeviceName, isDefaultDeviceName, nameKey, nameLength } from './names';
 
-const LAST_NUMBER = /\d{1,9}(?=\D*$)/;
+// The 2 of CO2 is not a number to count on.
+const LAST_NUMBER = /(?<!\bCO)\d{1,9}(?=(?:\bCO2|\D)*$)/i;
 
 const keysOf = (devices) => new Set(devices.map((device) => nameKey(device.name)));
 
@@ -10,8 +11,8 @@ export function defaultNameAmong(hwId, devices = []) {
 }
 
 // The name that someone gave the device. It is empty if the device is only called after its ID.
-export function givenName({ hwId, name }) {
-    return name.replace(/ \(\d+\)$/, '') === defaultNameAmong(hwId) ? '' : name;
+export function givenName({ name }) {
+    return isDefaultDeviceName(name) ? '' : name;
 }
 
 function countOn(name) {

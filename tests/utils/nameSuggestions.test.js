@@ -1,0 +1,28 @@
+import { freeName, givenName, nextName } from '../../utils/nameSuggestions';
+
+test.each([
+    ['Desk 09', 'Desk 10'],
+    ['Desk 001', 'Desk 002'],
+    ['Desk 99', 'Desk 100'],
+    ['Floor 2 desk 7 (window)', 'Floor 2 desk 8 (window)'],
+    ['Hall', 'Hall 2'],
+    ['Room 4 CO2', 'Room 5 CO2'],
+    ['', ''],
+    ['x'.repeat(40), ''],
+])('"%s" is followed by "%s"', (previous, next) => {
+    expect(nextName(previous, [])).toBe(next);
+});
+
+test('counting on skips names that are taken', () => {
+    expect(nextName('Desk 1', [{ name: 'DESK 2' }])).toBe('Desk 3');
+});
+
+test('a numbered copy of a long name still fits', () => {
+    const name = 'x'.repeat(40);
+
+    expect(freeName(name, [{ name }])).toBe(`${'x'.repeat(36)} (2)`);
+});
+
+test.each(['Device 0A1B2C3D', 'Device 0A1B2C3D (2)'])('"%s" is not a name that anyone gave', (name) => {
+    expect(givenName({ name })).toBe('');
+});
