@@ -76,6 +76,11 @@ export async function serveControlPage(gateway, request, response) {
         const fields = Object.fromEntries(new URLSearchParams(await readText(request)));
         ACTIONS[fields.action]?.(gateway, fields);
         response.writeHead(303, { location: '/' }).end();
+    } else if (request.url === '/spares.json') {
+        // The preview, which is served from another port, makes its NFC tags from these.
+        response
+            .writeHead(200, { 'content-type': 'application/json', 'access-control-allow-origin': '*' })
+            .end(JSON.stringify(gateway.mesh.spares().map(({ hwId, key }) => ({ hwId, key }))));
     } else {
         response.writeHead(200, { 'content-type': 'text/html' }).end(await page(gateway));
     }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createAppState } from './appState.js';
 import { createFiles } from './files.js';
+import { createNfc } from './nfc.js';
 import { openNodeSocket } from './socket.js';
 import { openNodeSqlite } from './sqlite.js';
 import { createWifi } from './wifi.js';
@@ -28,6 +29,7 @@ export function createNodeAdapters(databasePath) {
         files: createFiles(),
         haptics: createHaptics(),
         newId: randomUUID,
+        nfc: createNfc(),
         openSocket: openNodeSocket,
         openSqlite: () => openNodeSqlite(databasePath),
         settings: createSettings(),
