@@ -1,0 +1,77 @@
+import { useRouter } from 'expo-router';
+import { useReducer } from 'react';
+import useGoBack from '../../../hooks/useGoBack';
+import { useBondQueue, useBonds, useIsFull } from '../hooks/useBonds';
+import useFlow, { FlowContext } from '../hooks/useFlow';
+import { flowReducer, initialFlow } from '../utils/flowState';
+import BondedStep from './BondedStep';
+import BondStrip from './BondStrip';
+import ConfirmStep from './ConfirmStep';
+import EnterCodeStep from './EnterCodeStep';
+import FailedStep from './FailedStep';
+import NetworkFull from './NetworkFull';
+import NfcStep from './NfcStep';
+import ProgressStep from './ProgressStep';
+import ScanStep from './ScanStep';
+import StepScreen from './StepScreen';
+import SummaryStep from './SummaryStep';
+import UnconfirmedStep from './UnconfirmedStep';
+
+// Manual bonding has no code to read, so it starts at the form.
+const READ_STEPS = { qr: ScanStep, nfc: NfcStep, code: EnterCodeStep, manual: ConfirmStep };
+const ENDED_BOND_STEPS = { bonded: BondedStep, failed: FailedStep, unconfirmed: UnconfirmedStep };
+
+function CurrentStep() {
+    const { flow } = useFlow();
+    const isFull = useIsFull();
+    const bond = useBonds().find(({ id }) => id === flow.bondId);
+
+    if (flow.step === 'confirm') return <ConfirmStep />;
+    if (flow.step === 'read' && isFull && !flow.replacesId) {
+        return (
+            <StepScreen title="Add device">
+                <BondStrip />
+                <NetworkFull />
+            </StepScreen>
+        );
+    }
+    if (flow.step === 'read') {
+        const ReadStep = READ_STEPS[flow.method];
+        return <ReadStep />;
+    }
+    if (flow.step === 'bond' && bond) {
+        const BondStep = ENDED_BOND_STEPS[bond.state] ?? ProgressStep;
+        return <BondStep bond={bond} />;
+    }
+    return <SummaryStep />;
+}
+
+// Every step is in one route, so that the device key never has to travel between screens.
+export default function AddDeviceFlow({ start, replacesId }) {
+    const router = useRouter();
+    const goBack = useGoBack();
+    const queue = useBondQueue();
+    const bonds = useBonds();
+    const [flow, dispatch] = useReducer(flowReducer, { start, replacesId }, initialFlow);
+
+    // Bonds that are under way or have failed stay in the queue, and Home shows them.
+    function leave() {
+        queue.dismiss(['bonded']);
+        if (flow.replacesId) goBack();
+        else router.dismissTo('/home');
+    }
+
+    // Goes by way of the summary if any outcome may not have been seen.
+    function close() {
+        const others = bonds.filter(({ id }) => flow.step !== 'bond' || id !== flow.bondId);
+        if (others.some(({ state }) => flow.isInARow || state !== 'bonded'))
+            dispatch({ type: 'summaryOpened' });
+        else leave();
+    }
+
+    return (
+        <FlowContext value={{ flow, dispatch, close, leave }}>
+            <CurrentStep />
+        </FlowContext>
+    );
+}

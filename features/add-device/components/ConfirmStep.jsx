@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import ErrorNotice from '../../../components/ErrorNotice';
+import Hint from '../../../components/Hint';
+import Notice from '../../../components/Notice';
+import OfflineNotice from '../../../components/OfflineNotice';
+import PageHeading from '../../../components/PageHeading';
+import PillButton from '../../../components/PillButton';
+import { spacing } from '../../../constants/theme';
+import { defaultNameAmong } from '../../../utils/nameSuggestions';
+import useBondForm from '../hooks/useBondForm';
+import useFlow from '../hooks/useFlow';
+import useIsKeyboardUp from '../hooks/useIsKeyboardUp';
+import { METHODS } from '../utils/methods';
+import AddressField from './AddressField';
+import AlreadyAddedNotice from './AlreadyAddedNotice';
+import BondStrip from './BondStrip';
+import DeviceIdCard from './DeviceIdCard';
+import NameField from './NameField';
+import OtherNetworkNotice from './OtherNetworkNotice';
+import ReplacementCard from './ReplacementCard';
+import StepScreen from './StepScreen';
+
+const SHORT_SCREEN = 740;
+
+const BY_CODE = { title: 'Confirm device', text: 'Check that the ID matches the label.' };
+const BY_BUTTON = {
+    title: 'Manual bonding',
+    text: "Press the device's button, and no other's. Its ID is shown once it has bonded.",
+};
+
+function BondHint({ hasCode, mustWaitForRadio }) {
+    if (hasCode)
+        return (
+            <Hint icon="key-outline" centered>
+                The device key is sent once and never stored.
+            </Hint>
+        );
+    if (mustWaitForRadio)
+        return (
+            <Hint icon="clock-outline" color="warning" centered>
+                Wait for the other bonds to finish.
+            </Hint>
+        );
+    return (
+        <Hint icon={METHODS.manual.icon} color="accent" centered>
+            Press the device&apos;s button first.
+        </Hint>
+    );
+}
+
+export default function ConfirmStep() {
+    const { flow, dispatch } = useFlow();
+    const form = useBondForm();
+    const { replaced, returning } = form;
+    const hwId = flow.code?.hwId;
+    const { icon, done } = METHODS[flow.method];
+    const heading = hwId ? BY_CODE : BY_BUTTON;
+    const title = replaced ? 'Replace device?' : heading.title;
+    const button = replaced
+        ? { icon: 'swap-horizontal', label: 'Replace' }
+        : { icon: 'link-variant', label: 'Bond' };
+    // The ID, address and name must all be in sight when Bond is tapped, so the heading gives way.
+    const isShort = useWindowDimensions().height < SHORT_SCREEN;
+
+    // The name is the last field, so the rest makes way while the keyboard would cover it.
+    const [isNameFocused, setIsNameFocused] = useState(false);
+    const isNaming = useIsKeyboardUp() && isNameFocused;
+
+    return (
+        <StepScreen
+            title={(isShort || isNaming) && title}
+            unsaved={form.hasTypedName && 'the name'}
+            footer={<PillButton {...button} disabled={!form.canSubmit} onPress={form.submit} />}
+            onBack={hwId && (() => dispatch({ type: 'codeDiscarded' }))}
+        >
+            <OfflineNotice text="Devices cannot be added." />
+            <ErrorNotice error={form.error} />
+            {form.isAlreadyHere && <AlreadyAddedNotice hwId={hwId} />}
+            <View style={[styles.device, isNaming && styles.hidden]}>
+                <BondStrip inForm />
+                {!isShort && <PageHeading title={title} text={heading.text} />}
+                {hwId && <DeviceIdCard hwId={hwId} icon={icon} note={done} />}
+                {hwId && <OtherNetworkNotice hwId={hwId} />}
+                {returning && (
+                    <Notice
+                        tone="live"
+                        icon="history"
+                        title={`This was ${returning.name}`}
+                        text="It gets its name and readings back."
+                    />
+                )}
+                {replaced && <ReplacementCard device={replaced} />}
+                {!replaced?.address && <AddressField {...form.addressField} />}
+            </View>
+            {!replaced && (
+                <NameField
+                    {...form.nameField}
+                    placeholder={returning?.name ?? (hwId ? defaultNameAmong(hwId) : 'Optional')}
+                    onFocus={() => setIsNameFocused(true)}
+                    onBlur={() => setIsNameFocused(false)}
+                />
+            )}
+            <View style={styles.hint}>
+                <BondHint hasCode={Boolean(hwId)} mustWaitForRadio={form.mustWaitForRadio} />
+            </View>
+        </StepScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    device: { gap: spacing.md },
+    hint: { marginTop: 'auto' },
+    hidden: { display: 'none' },
+});

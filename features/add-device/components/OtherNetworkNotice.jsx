@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+import Notice from '../../../components/Notice';
+import { useNetwork } from '../../../hooks/useNetwork';
+import { findBondElsewhere } from '../../../services/database/deviceLookups';
+
+// Only a warning: the phone's record of the other network may be out of date.
+export default function OtherNetworkNotice({ hwId }) {
+    const network = useNetwork();
+    const [found, setFound] = useState(null);
+
+    useEffect(() => {
+        network.database
+            .read((sql) => findBondElsewhere(sql, network.id, hwId))
+            .then(setFound, network.reportError);
+    }, [network, hwId]);
+
+    if (!found) return null;
+    return (
+        <Notice
+            icon="alert-outline"
+            title={`Already in ${found.networkName}`}
+            text={`It was last seen there as ${found.name}, address ${found.address}. Unbond it there or reset it first.`}
+        />
+    );
+}

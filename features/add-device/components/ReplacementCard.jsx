@@ -1,0 +1,33 @@
+import AddressTag from '../../../components/AddressTag';
+import Card from '../../../components/Card';
+import Divider from '../../../components/Divider';
+import Fill from '../../../components/Fill';
+import OnlineDot from '../../../components/OnlineDot';
+import Row from '../../../components/Row';
+import ThemedText from '../../../components/ThemedText';
+import { isBonded } from '../../../utils/devices';
+
+// What replacing `device` will do.
+export default function ReplacementCard({ device }) {
+    return (
+        <Card>
+            <ThemedText type="overline" color="inkMuted">
+                Takes the place of
+            </ThemedText>
+            <Row>
+                <AddressTag address={device.address} />
+                <Fill>
+                    <ThemedText type="label">{device.name}</ThemedText>
+                    <OnlineDot device={device} detail={device.hwId} />
+                </Fill>
+            </Row>
+            <Divider />
+            <ThemedText type="note" color="inkSoft">
+                {isBonded(device) &&
+                    'The old unit is unbonded first, from the coordinator only if it does not answer. '}
+                Once the new unit has bonded it takes the name. The old one stays on this phone with its
+                readings.
+            </ThemedText>
+        </Card>
+    );
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import useAction from '../../../hooks/useAction';
+import { useDevice, useIsConnected, useNetwork } from '../../../hooks/useNetwork';
+import { isUnderWay } from '../../../services/bonding/bonds';
+import { addressProblem } from '../../../utils/addresses';
+import { isBonded } from '../../../utils/devices';
+import { nameHolder, nameLength, nameProblem } from '../../../utils/names';
+import { parseWholeNumber } from '../../../utils/numbers';
+import { draftFor } from '../utils/draft';
+import { useBondQueue, useBonds, useHolders } from './useBonds';
+import useFlow from './useFlow';
+
+// The address and name for a new device. They are checked on every render rather than on every keystroke,
+// because another phone can take either while the form is open.
+export default function useBondForm() {
+    const { flow, dispatch } = useFlow();
+    const network = useNetwork();
+    const isConnected = useIsConnected();
+    const queue = useBondQueue();
+    const bonds = useBonds();
+    const everyHolder = useHolders();
+
+    const [draft] = useState(() => draftFor(flow, network.store.getState().devices, bonds));
+    const replaced = useDevice(draft.replaced?.id);
+    const { control } = useForm({
+        defaultValues: { address: String(draft.address ?? ''), name: draft.name },
+    });
+    const { value: addressText, onChange: setAddress } = useController({ control, name: 'address' }).field;
+    const { value: name, onChange: setName } = useController({ control, name: 'name' }).field;
+
+    const isThisDevice = (holder) => holder.hwId === flow.code?.hwId;
+    const holders = everyHolder.filter((holder) => holder !== replaced && !isThisDevice(holder));
+    const address = replaced?.address ?? parseWholeNumber(addressText);
+    const problems = {
+        address: addressProblem(address, holders),
+        name: nameLength(name) === 0 ? null : nameProblem(name, holders),
+    };
+    const isAlreadyHere = everyHolder.some((holder) => isThisDevice(holder) && isBonded(holder));
+    // A device listens only for a moment after its button is pressed, so it cannot wait in the queue.
+    const mustWaitForRadio = !flow.code && bonds.some(isUnderWay);
+
+    const { run: submit, error } = useAction(() => {
+        const id = queue.add({ source: flow.method, ...flow.code, address, name, replacesId: replaced?.id });
+        // Another label's failure stays listed, unless this device has taken its name.
+        const { earlierTry } = draft;
+        if (earlierTry && (!earlierTry.hwId || earlierTry.name === name)) queue.remove(earlierTry.id);
+        dispatch({ type: 'bondQueued', id });
+    });
+
+    return {
+        addressField: {
+            value: addressText,
+            suggested: draft.address,
+            holders,
+            problem: problems.address,
+            onChange: setAddress,
+        },
+        nameField: {
+            value: name,
+            holder: nameHolder(name, holders),
+            problem: problems.name,
+            onChange: setName,
+        },
+        replaced,
+        returning: draft.returning,
+        hasTypedName: name !== draft.name && nameLength(name) > 0,
+        isAlreadyHere,
+        mustWaitForRadio,
+        canSubmit: isConnected && !problems.address && !problems.name && !isAlreadyHere && !mustWaitForRadio,
+        submit,
+        error,
+    };
+}

@@ -1,0 +1,60 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { ALL_ADDRESSES } from '../../../utils/addresses';
+import { bondRequests, openAddSheet, scan, setCameraPermission } from '../../support/addDevice';
+import { SPARE, SPARES } from '../../support/bonding';
+import { launchHomeWith, see, tap, wait } from '../../support/screens';
+
+const HALL = { address: 7, name: 'Hall' };
+const FULL_NETWORK = ALL_ADDRESSES.map((address) => (address === HALL.address ? HALL : { address }));
+
+async function scanReplacement(nodes = [HALL]) {
+    setCameraPermission('granted');
+    const world = await launchHomeWith(nodes, { spares: SPARES });
+    world.gateway.nodeAt(7).dead = true;
+    await act(async () => router.navigate(`/add-device?replaces=${world.network.deviceAt(7).id}`));
+    await tap('Scan QR');
+    await scan(SPARE);
+    return world;
+}
+
+test('a full network says so before any scanning', async () => {
+    await openAddSheet(FULL_NETWORK);
+
+    expect(await see('This network is full')).toBeOnTheScreen();
+    expect(screen.queryByText('Scan QR')).toBeNull();
+});
+
+test('a dead unit can be replaced on a full network', async () => {
+    const { network } = await scanReplacement(FULL_NETWORK);
+
+    await tap('Replace');
+
+    await see('Hall is online');
+    expect(network.deviceAt(7)).toMatchObject({ hwId: SPARE.hwId, name: 'Hall' });
+});
+
+test('nothing is unbonded before the confirmation', async () => {
+    const { gateway } = await scanReplacement();
+
+    await see('Replace device?');
+    await wait(1000);
+
+    expect(bondRequests(gateway)).toEqual([]);
+});
+
+test('a replacement that failed is still a replacement when its label is scanned from Home', async () => {
+    const { gateway } = await scanReplacement();
+    gateway.faults.set('bond.smart', 'refuse', { code: 'bond_failed', times: 1 });
+    await tap('Replace');
+    await see('The old unit still has its name and readings.');
+    await tap('Close');
+
+    await tap('Add device');
+    await tap('Scan QR');
+    await scan(SPARE);
+    await tap('Replace');
+
+    await see('Hall is online');
+    expect(gateway.nodeAt(7).hwId).toBe(SPARE.hwId);
+});
