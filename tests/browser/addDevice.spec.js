@@ -10,7 +10,7 @@ const SPARE = { hwId: '0A1B2C3D', key: '00112233445566778899AABBCCDDEEFF' };
 const test = base.extend({
     async gateway({ page, gatewayWith }, provide) {
         const gateway = await gatewayWith([], { spares: [SPARE], servePage: serveControlPage });
-        await joinGateway(page, gateway);
+        await Promise.all([joinGateway(page, gateway), tap(page, 'Join as it is')]);
         await tap(page, 'Add device');
         await provide(gateway);
         removeLabel();
