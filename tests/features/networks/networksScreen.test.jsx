@@ -29,7 +29,8 @@ async function launchWith200Networks() {
 
 async function editFromInside() {
     const world = await launchHomeWith(nodesAt(1));
-    await act(() => router.navigate(`/edit-network?networkId=${world.network.id}`));
+    await tap('Network Settings');
+    await tap(/^Name, host and port/);
     return world;
 }
 
