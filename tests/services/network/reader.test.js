@@ -1,4 +1,5 @@
-import { waitOut } from '../../support/time';
+import { markForEnumeration } from '../../../services/database/devices';
+import { passTime, waitOut } from '../../support/time';
 import { openNetworkWith, readingsOf } from '../../support/world';
 
 const thermometer = (value) => ({ quantity: 'temperature', value });
@@ -90,4 +91,27 @@ test('a refusal does not count as seeing the device', async () => {
     await expect(read(network, 1)).rejects.toMatchObject({ code: 'node_unreachable' });
 
     expect(network.deviceAt(1).lastSeenAt).toBe(lastSeenAt);
+});
+
+test('reading waits for slow storage, so that replies do not pile up unsaved', async () => {
+    const { gateway, network } = await openNetworkWith([1, 2, 3, 4, 5].map((address) => ({ address })));
+    network.database.read(() => new Promise((resolve) => setTimeout(resolve, 3000)));
+
+    const round = network.readAll();
+    await passTime(1000);
+    const askedMeanwhile = gateway.requestsFor('sensor.read').length;
+    await waitOut(round);
+
+    expect(askedMeanwhile).toBe(2);
+});
+
+test('a reply without slots is not stored while the order of the sensors is in doubt', async () => {
+    const nodes = [{ address: 1, sensors: [thermometer(60), thermometer(35)] }];
+    const { gateway, network } = await openNetworkWith(nodes, { minimalReadings: true });
+    const { id, sensors } = network.deviceAt(1);
+    gateway.nodeAt(1).sensors.forEach((sensor) => (sensor.index = 1 - sensor.index));
+
+    await Promise.all([read(network, 1), network.saveDevices((sql) => markForEnumeration(sql, [id]))]);
+
+    expect(await readingsOf(network, sensors[0])).toEqual([60, 60]);
 });
