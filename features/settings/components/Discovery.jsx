@@ -24,10 +24,15 @@ function Result({ total, unreached }) {
     );
 }
 
-export default function Discovery({ disabled }) {
+export default function Discovery({ disabled, onStart }) {
     const network = useNetwork();
     const { isRunning, result, error } = useDiscovery();
     useAnnouncement(isRunning && RUNNING);
+
+    function start() {
+        onStart();
+        runDiscovery(network);
+    }
 
     return (
         <>
@@ -37,7 +42,7 @@ export default function Discovery({ disabled }) {
                 label={isRunning ? RUNNING : 'Run discovery'}
                 busy={isRunning}
                 disabled={disabled}
-                onPress={() => runDiscovery(network)}
+                onPress={start}
             />
             {result && <Result {...result} />}
             <ErrorNotice error={error} />

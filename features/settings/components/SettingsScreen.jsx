@@ -81,7 +81,7 @@ export default function SettingsScreen() {
             <EditNetworkRow record={record} />
             <SettingsFields control={control} editable={!save.busy} isRadioFree={isRadioFree} />
             <Section title="Maintenance">
-                <Discovery disabled={!isConnected || save.busy} />
+                <Discovery disabled={!isConnected || save.busy} onStart={() => setOutcome(null)} />
                 <ClearNetwork disabled={!isRadioFree || save.busy} />
             </Section>
 
