@@ -1,8 +1,12 @@
 import { useRouter } from 'expo-router';
 import PillButton from '../../../components/PillButton';
+import { useIsConnected } from '../../../hooks/useNetwork';
+import { isBonded } from '../../../utils/devices';
 
-export default function DeviceActions({ device, disabled, onUnbond }) {
+// A replacement that fails half way leaves the old unit unbonded, so such a device can be replaced too.
+export default function DeviceActions({ device, onUnbond }) {
     const router = useRouter();
+    const disabled = !useIsConnected();
 
     return (
         <>
@@ -13,13 +17,15 @@ export default function DeviceActions({ device, disabled, onUnbond }) {
                 disabled={disabled}
                 onPress={() => router.navigate({ pathname: '/add-device', params: { replaces: device.id } })}
             />
-            <PillButton
-                kind="destructive"
-                icon="link-variant-off"
-                label="Unbond device"
-                disabled={disabled}
-                onPress={onUnbond}
-            />
+            {isBonded(device) && (
+                <PillButton
+                    kind="destructive"
+                    icon="link-variant-off"
+                    label="Unbond device"
+                    disabled={disabled}
+                    onPress={onUnbond}
+                />
+            )}
         </>
     );
 }

@@ -36,7 +36,7 @@ export default function DeviceDetails({ device, onUnbond, onForget }) {
     const bottom = (
         <View style={styles.section}>
             <OutputsCard device={device} />
-            {isBonded(device) && <DeviceActions device={device} disabled={disabled} onUnbond={onUnbond} />}
+            <DeviceActions device={device} onUnbond={onUnbond} />
         </View>
     );
 

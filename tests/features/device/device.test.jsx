@@ -118,6 +118,15 @@ test('a device that is no longer bonded keeps its chart', async () => {
     expect(screen.getByLabelText(/^Temperature in the last 24 h/)).toBeOnTheScreen();
 });
 
+test('a device that is no longer bonded can still be replaced', async () => {
+    const { gateway } = await openHall();
+
+    gateway.removeNode(5);
+    await see('The gateway no longer lists this device');
+
+    expect(screen.getByRole('button', { name: 'Replace device' })).toBeEnabled();
+});
+
 test('removing a device that is no longer bonded leads back to Home', async () => {
     const { gateway } = await openHall();
     gateway.removeNode(5);
