@@ -24,18 +24,20 @@ function Choices({ nfc }) {
         fetchSpares().then(setSpares, console.warn);
     }, []);
     const tags = { ...Object.fromEntries(spares.map(tagOf)), ...ODD_TAGS };
+    const choose = (label) => (tags[label] ? nfc.present(tags[label]) : nfc.setState('off'));
 
     return (
         <select
             aria-label="Hold a tag"
             value=""
             style={STYLE}
-            onChange={(event) => nfc.present(tags[event.target.value])}
+            onChange={(event) => choose(event.target.value)}
         >
             <option value="">Hold a tag</option>
             {Object.keys(tags).map((label) => (
                 <option key={label}>{label}</option>
             ))}
+            <option>Switch NFC off</option>
         </select>
     );
 }

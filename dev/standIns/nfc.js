@@ -34,10 +34,16 @@ export function createNfc() {
         setRead(null);
     }
 
+    // 'missing', 'off' or 'on'
+    function setState(next) {
+        state = next;
+        stateListeners.notify();
+    }
+
     return {
         getState: async () => state,
         onStateChange: stateListeners.add,
-        openSettings: async () => {},
+        openSettings: async () => setState('on'),
         readTag: (signal) =>
             new Promise((resolve) => {
                 setRead(resolve);
@@ -51,10 +57,6 @@ export function createNfc() {
         onReadingChange: readingListeners.add,
         // Ends the read that is waiting, with { records } or a { failure }.
         present,
-        // 'missing', 'off' or 'on'
-        setState(next) {
-            state = next;
-            stateListeners.notify();
-        },
+        setState,
     };
 }

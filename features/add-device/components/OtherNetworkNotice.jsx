@@ -1,18 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import Notice from '../../../components/Notice';
 import { useNetwork } from '../../../hooks/useNetwork';
+import useStored from '../../../hooks/useStored';
 import { findBondElsewhere } from '../../../services/database/deviceLookups';
 
 // Only a warning: the phone's record of the other network may be out of date.
 export default function OtherNetworkNotice({ hwId }) {
-    const network = useNetwork();
-    const [found, setFound] = useState(null);
-
-    useEffect(() => {
-        network.database
-            .read((sql) => findBondElsewhere(sql, network.id, hwId))
-            .then(setFound, network.reportError);
-    }, [network, hwId]);
+    const { id } = useNetwork();
+    const { data: found } = useStored(useCallback((sql) => findBondElsewhere(sql, id, hwId), [id, hwId]));
 
     if (!found) return null;
     return (

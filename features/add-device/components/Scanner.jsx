@@ -1,17 +1,14 @@
 import { CameraView } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Fill from '../../../components/Fill';
 import ThemedText from '../../../components/ThemedText';
 import { palette, radii, spacing } from '../../../constants/theme';
 import useAnnouncement from '../../../hooks/useAnnouncement';
-import { parseDeviceCode } from '../../../utils/deviceCodes';
-import useCodeReader from '../hooks/useCodeReader';
 import useFlow from '../hooks/useFlow';
+import useLabelScanning from '../hooks/useLabelScanning';
 import useMethods from '../hooks/useMethods';
 import { METHODS } from '../utils/methods';
-import { createScanFilter } from '../utils/scanFilter';
 import BondStrip from './BondStrip';
 import CameraControls from './CameraControls';
 import MethodSwitch from './MethodSwitch';
@@ -20,13 +17,14 @@ import ScanFrame from './ScanFrame';
 import StepScreen from './StepScreen';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
-const HINT_AFTER_MS = 8000;
 // The camera's zoom is exponential on iOS, and on Android a share of the most that the lens can do.
 const ZOOM_STEPS = Platform.select({ ios: [0, 0.12, 0.24], default: [0, 0.25, 0.45] });
 
-function Instruction({ isStuck }) {
+function Instruction({ isStuck, isOnLastLabel }) {
     const others = useMethods(['qr', 'manual']).map((method) => METHODS[method].label);
-    const hint = isStuck && `Label will not scan? Try the torch or zoom, or use ${others.join(' or ')}.`;
+    const hint =
+        (isStuck && `Label will not scan? Try the torch or zoom, or use ${others.join(' or ')}.`) ||
+        (isOnLastLabel && 'This label has just been read');
     useAnnouncement(hint);
 
     return (
@@ -40,23 +38,7 @@ export default function Scanner({ onMountError }) {
     const { flow } = useFlow();
     // The phone stops the camera when the app leaves the screen, but not when another screen covers this one.
     const isFocused = useIsFocused();
-    const { take, rejection, setRejection } = useCodeReader();
-    const [filter] = useState(() => createScanFilter(flow.lastHwId));
-    const [isStuck, setIsStuck] = useState(false);
-
-    useEffect(() => {
-        const timer = setTimeout(() => {
-            setIsStuck(!rejection);
-            setRejection(null);
-        }, HINT_AFTER_MS);
-        return () => clearTimeout(timer);
-    }, [rejection, setRejection]);
-
-    // On Android `data` has been tidied for display, and `raw` is what the label says.
-    function handleScan({ raw, data }) {
-        const code = parseDeviceCode(raw ?? data);
-        if (filter.hasComeIntoView(code)) take(code);
-    }
+    const { rejection, isStuck, isOnLastLabel, onCameraReady, onBarcodeScanned } = useLabelScanning();
 
     const controls = (
         <>
@@ -69,7 +51,7 @@ export default function Scanner({ onMountError }) {
         <StepScreen title="Scan QR" scrolls={false} footer={controls}>
             <Fill style={styles.page}>
                 <BondStrip />
-                <Instruction isStuck={isStuck && !rejection} />
+                <Instruction isStuck={isStuck} isOnLastLabel={isOnLastLabel} />
                 <Fill style={styles.viewfinder}>
                     {isFocused && (
                         <CameraView
@@ -78,8 +60,8 @@ export default function Scanner({ onMountError }) {
                             enableTorch={flow.isTorchOn}
                             zoom={ZOOM_STEPS[flow.zoomStep]}
                             style={StyleSheet.absoluteFill}
-                            onCameraReady={filter.noteReaderReady}
-                            onBarcodeScanned={handleScan}
+                            onCameraReady={onCameraReady}
+                            onBarcodeScanned={onBarcodeScanned}
                             onMountError={onMountError}
                         />
                     )}

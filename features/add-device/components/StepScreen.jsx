@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import BackButton from '../../../components/BackButton';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import IconButton from '../../../components/IconButton';
@@ -28,8 +28,13 @@ export default function StepScreen({ onBack, unsaved, children, ...screenProps }
     const [isAsking, setIsAsking] = useState(false);
 
     const exit = onBack ?? (flow.step === 'summary' ? leave : close);
-    const requestExit = () => (unsaved ? setIsAsking(true) : exit());
     useSystemBack(requestExit);
+
+    function requestExit() {
+        Keyboard.dismiss();
+        if (unsaved) setIsAsking(true);
+        else exit();
+    }
 
     const corner = onBack ? (
         <BackButton onPress={requestExit} />
@@ -47,6 +52,7 @@ export default function StepScreen({ onBack, unsaved, children, ...screenProps }
                     title={`Discard ${unsaved}?`}
                     text="This device has not been bonded yet."
                     confirmLabel="Discard"
+                    cancelLabel="Keep editing"
                     onConfirm={exit}
                     onClose={() => setIsAsking(false)}
                 />

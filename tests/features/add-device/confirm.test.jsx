@@ -70,7 +70,7 @@ test('a typed name is not lost without a question', async () => {
     await type('Name', 'Lobby');
 
     await tap('Back');
-    await tap('Cancel');
+    await tap('Keep editing');
 
     expect(await formValues()).toMatchObject({ name: 'Lobby' });
 });

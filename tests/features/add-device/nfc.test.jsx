@@ -26,7 +26,7 @@ test('a phone without NFC does not offer it', async () => {
 
 test('"Turn on NFC" opens its settings', async () => {
     const phone = await openReader('off');
-    jest.spyOn(phone.nfc, 'openSettings');
+    jest.spyOn(phone.nfc, 'openSettings').mockResolvedValue();
 
     await tap('Turn on NFC');
 

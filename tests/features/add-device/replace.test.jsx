@@ -1,19 +1,24 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 import { ALL_ADDRESSES } from '../../../utils/addresses';
 import { bondRequests, openAddSheet, scan, setCameraPermission } from '../../support/addDevice';
 import { SPARE, SPARES } from '../../support/bonding';
 import { launchHomeWith, see, tap, wait } from '../../support/screens';
 
-const HALL = { address: 7, name: 'Hall' };
+const HALL = { address: 1, name: 'Hall' };
 const FULL_NETWORK = ALL_ADDRESSES.map((address) => (address === HALL.address ? HALL : { address }));
 
-async function scanReplacement(nodes = [HALL]) {
+async function startReplacing(nodes = [HALL]) {
     setCameraPermission('granted');
     const world = await launchHomeWith(nodes, { spares: SPARES });
-    world.gateway.nodeAt(7).dead = true;
-    await act(async () => router.navigate(`/add-device?replaces=${world.network.deviceAt(7).id}`));
+    world.gateway.nodeAt(1).dead = true;
+    await tap(/Hall/);
+    await tap('Replace device');
     await tap('Scan QR');
+    return world;
+}
+
+async function scanReplacement(nodes) {
+    const world = await startReplacing(nodes);
     await scan(SPARE);
     return world;
 }
@@ -31,7 +36,15 @@ test('a dead unit can be replaced on a full network', async () => {
     await tap('Replace');
 
     await see('Hall is online');
-    expect(network.deviceAt(7)).toMatchObject({ hwId: SPARE.hwId, name: 'Hall' });
+    expect(network.deviceAt(1)).toMatchObject({ hwId: SPARE.hwId, name: 'Hall' });
+});
+
+test('closing the scanner goes back to the device', async () => {
+    await startReplacing();
+
+    await tap('Close');
+
+    expect(await see('Replace device')).toBeVisible();
 });
 
 test('nothing is unbonded before the confirmation', async () => {
@@ -56,5 +69,5 @@ test('a replacement that failed is still a replacement when its label is scanned
     await tap('Replace');
 
     await see('Hall is online');
-    expect(gateway.nodeAt(7).hwId).toBe(SPARE.hwId);
+    expect(gateway.nodeAt(1).hwId).toBe(SPARE.hwId);
 });

@@ -22,6 +22,13 @@ async function openScannerWith(...permission) {
     return world;
 }
 
+async function holdInView(unit, seconds) {
+    for (let second = 0; second < seconds; second += 1) {
+        await scan(unit);
+        await wait(1000);
+    }
+}
+
 test('thirty frames of a wrong code give one message and one buzz', async () => {
     const { phone } = await openScanner();
 
@@ -79,10 +86,7 @@ describe('the label that was just read', () => {
     test('is not read again while it stays in view, however slowly the camera starts', async () => {
         await wait(4000);
         await cameraReports('cameraReady');
-        for (let second = 0; second < 5; second += 1) {
-            await scan(SPARE);
-            await wait(1000);
-        }
+        await holdInView(SPARE, 5);
 
         expect(screen.queryByText('Confirm device')).toBeNull();
     });
@@ -118,6 +122,14 @@ test('a device that is already here is named', async () => {
     await scan(gateway.nodeAt(7));
 
     expect(await see('Already added as Hall, address 7')).toBeVisible();
+});
+
+test('it stays named for as long as its label is in view', async () => {
+    const { gateway } = await openScanner([HALL]);
+
+    await holdInView(gateway.nodeAt(7), 10);
+
+    expect(screen.getByText('Already added as Hall, address 7')).toBeVisible();
 });
 
 test('opening that device turns the camera off', async () => {
