@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useReducer } from 'react';
 import useGoBack from '../../../hooks/useGoBack';
+import { useDevice } from '../../../hooks/useNetwork';
 import { useBondQueue, useBonds, useIsFull } from '../hooks/useBonds';
 import useFlow, { FlowContext } from '../hooks/useFlow';
 import { flowReducer, initialFlow } from '../utils/flowState';
@@ -24,10 +25,11 @@ const ENDED_BOND_STEPS = { bonded: BondedStep, failed: FailedStep, unconfirmed: 
 function CurrentStep() {
     const { flow } = useFlow();
     const isFull = useIsFull();
+    const replaced = useDevice(flow.replacesId);
     const bond = useBonds().find(({ id }) => id === flow.bondId);
 
     if (flow.step === 'confirm') return <ConfirmStep />;
-    if (flow.step === 'read' && isFull && !flow.replacesId) {
+    if (flow.step === 'read' && isFull && !replaced?.address) {
         return (
             <StepScreen title="Add device">
                 <BondStrip />

@@ -40,7 +40,11 @@ export default function AddDeviceSheet({ replacesId }) {
     return (
         <Sheet isRoute {...heading} onClose={goBack}>
             <OfflineNotice text="Devices cannot be added." />
-            {address || replaced ? <MethodList disabled={!isConnected} onChoose={start} /> : <NetworkFull />}
+            {address || replaced?.address ? (
+                <MethodList disabled={!isConnected} onChoose={start} />
+            ) : (
+                <NetworkFull />
+            )}
         </Sheet>
     );
 }

@@ -71,3 +71,12 @@ test('a replacement that failed is still a replacement when its label is scanned
     await see('Hall is online');
     expect(gateway.nodeAt(1).hwId).toBe(SPARE.hwId);
 });
+
+test('a full network has no room to replace a unit that has lost its address', async () => {
+    const { gateway } = await startReplacing(FULL_NETWORK);
+
+    gateway.removeNode(1);
+    gateway.addUnit({ address: 1 });
+
+    expect(await see('This network is full')).toBeVisible();
+});
