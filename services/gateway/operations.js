@@ -2,7 +2,7 @@ import { COORDINATOR_ADDRESS } from '../../constants/limits';
 import { dataShapes } from './shapes';
 
 const QUICK_MS = 5000;
-const SLOW_MS = 30_000;
+export const SLOW_MS = 30_000;
 const DISCOVERY_MS = 5 * 60_000;
 
 // Everything that the app can ask of a gateway. A `device` is anything with an address and a hwId.

@@ -1,4 +1,6 @@
-const LONGEST_BROADCAST_MS = 30_000;
+import { SLOW_MS } from '../../../services/gateway/operations';
+import { pause } from '../../../utils/pause';
+
 const LOOK_AGAIN_MS = 500;
 
 // Sets `rfChannel`, `txPower` or both. They are stored only when the gateway's `status` reports them.
@@ -17,14 +19,14 @@ export async function changeRadio(network, { rfChannel, txPower }, onChecking) {
     async function waitForBroadcast(endsBy) {
         onChecking?.();
         while (!happened() && isOpen() && Date.now() < endsBy) {
-            await new Promise((resolve) => setTimeout(resolve, LOOK_AGAIN_MS));
+            await pause(LOOK_AGAIN_MS);
         }
     }
 
     async function send(gateway) {
         // Without this, a new power could take back a channel that another phone has just set.
         await network.refresh({ quiet: true });
-        const endsBy = Date.now() + LONGEST_BROADCAST_MS;
+        const endsBy = Date.now() + SLOW_MS;
         try {
             return await gateway.setRadio(wanted());
         } catch (error) {
