@@ -7,7 +7,7 @@ export function createBackgroundReads({ link, readDevice, enumerations, rounds, 
 
     // A device that does not answer shows as offline; only a fault of the phone's needs telling.
     function read(device) {
-        readDevice(device.id, { priority: Priority.background })
+        return readDevice(device.id, { priority: Priority.background })
             .catch((error) => error instanceof GatewayError || reportError(error))
             .then(enumerations.showProgress);
     }
@@ -23,7 +23,13 @@ export function createBackgroundReads({ link, readDevice, enumerations, rounds, 
         if (isWorking) return;
 
         isWorking = true;
-        for (let device = await nextDevice(); device; device = await nextDevice()) read(device);
+        // One reply is saved while the next request is on the air. Any more would queue up in the database.
+        let lastRead = null;
+        for (let device = await nextDevice(); device; device = await nextDevice()) {
+            const readBefore = lastRead;
+            lastRead = read(device);
+            await readBefore;
+        }
         isWorking = false;
     };
 }
