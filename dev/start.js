@@ -20,7 +20,7 @@ const phoneSteps = lanAddress
 console.log(`
 Hopwise is starting. Ctrl-C stops everything.
 
-  In a browser   open http://localhost:${PORTS.preview}, then connect to host 127.0.0.1
+  In a browser   open http://localhost:${PORTS.preview}, then use Find gateways or enter host 127.0.0.1
   On a phone     ${phoneSteps}
 
   Port ${PORTS.building}      a sample building; its QR labels and switches are at http://127.0.0.1:${PORTS.building}

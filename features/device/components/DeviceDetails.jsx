@@ -21,7 +21,7 @@ export default function DeviceDetails({ device, onUnbond, onForget }) {
         <View style={styles.section}>
             <DeviceHeading device={device} />
             {isBonded(device) ? (
-                <OfflineNotice />
+                <OfflineNotice overValues />
             ) : (
                 <Notice
                     title="The gateway no longer lists this device"

@@ -49,7 +49,7 @@ export default function UnbondSheet({ device, onClose }) {
             onClose={onClose}
         >
             <DeviceIdentity device={device} />
-            <OfflineNotice text="The gateway is offline." />
+            <OfflineNotice text="Unbonding needs the gateway." />
         </ConfirmSheet>
     );
 }

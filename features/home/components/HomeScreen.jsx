@@ -59,6 +59,7 @@ export default function HomeScreen({ notices }) {
             <NetworkHeading />
             {!isEmpty && <SearchField value={search} onChangeText={setSearch} />}
             <OfflineNotice
+                overValues
                 extraAction={{
                     label: 'Find gateway',
 

@@ -21,7 +21,7 @@ export default function ChannelSheet({ rfChannel, onConfirm, onClose }) {
             onConfirm={onConfirm}
             onClose={onClose}
         >
-            <OfflineNotice text="The gateway is offline." />
+            <OfflineNotice text="Changing the channel needs the gateway." />
             {offline.length > 0 && (
                 <>
                     <Notice

@@ -53,7 +53,7 @@ export default function ClearNetworkSheet({ onCleared, onClose }) {
             {isUnfinished && (
                 <Notice tone="danger" title={`The gateway still lists ${devices}`} text="Try again." />
             )}
-            <OfflineNotice text="The gateway is offline." />
+            <OfflineNotice text="Clearing needs the gateway." />
             <ExportDeviceListButton networkId={network.id} />
         </ConfirmSheet>
     );
