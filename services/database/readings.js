@@ -54,13 +54,15 @@ export async function forgetEmptiedSensors(sql) {
 
 // Returns how many it deleted, which is at most `limit`.
 async function deleteOldestReadings(sql, sensorKey, before, limit) {
-    const { changes } = await sql.run(
-        `DELETE FROM readings WHERE sensorKey = ?1 AND readAt < COALESCE(
-             (SELECT readAt FROM readings WHERE sensorKey = ?1 AND readAt < ?2 ORDER BY readAt LIMIT 1 OFFSET ?3),
-             ?2
-         )`,
+    // Asked apart, because SQLite deletes in a single pass only when the statement has no subquery.
+    const firstSpared = await sql.first(
+        'SELECT readAt FROM readings WHERE sensorKey = ? AND readAt < ? ORDER BY readAt LIMIT 1 OFFSET ?',
         [sensorKey, before, limit],
     );
+    const { changes } = await sql.run('DELETE FROM readings WHERE sensorKey = ? AND readAt < ?', [
+        sensorKey,
+        firstSpared?.readAt ?? before,
+    ]);
     return changes;
 }
 
