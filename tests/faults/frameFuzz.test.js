@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createConnection } from '../../services/gateway/connection';
 import { GatewayError } from '../../services/gateway/errors';
 import { gatewayOperations } from '../../services/gateway/operations';
