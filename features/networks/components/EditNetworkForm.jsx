@@ -31,14 +31,8 @@ export default function EditNetworkForm({ network }) {
     });
     const submit = () => form.submit(save.run);
 
-    // The screens behind this one may be the deleted network's.
-    function returnToNetworks() {
-        if (router.canDismiss()) router.dismissAll();
-        router.dismissTo('/networks');
-    }
-
     // Leaving waits for the render in which the guard has been lifted.
-    const leave = useEffectEvent(() => (step === 'deleted' ? returnToNetworks() : goBack()));
+    const leave = useEffectEvent(() => (step === 'deleted' ? router.dismissTo('/networks') : goBack()));
     useEffect(() => {
         if (isDone) leave();
     }, [isDone]);

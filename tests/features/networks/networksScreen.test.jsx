@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { insertNetwork } from '../../../services/database/networks';
 import { nodesAt, savedNetworks } from '../../support/joining';
 import { askToDelete } from '../../support/joiningScreens';
@@ -25,13 +24,6 @@ async function launchWith200Networks() {
     await app.stop();
     await launch(phone);
     await see('Networks');
-}
-
-async function editFromInside() {
-    const world = await launchHomeWith(nodesAt(1));
-    await tap('Network Settings');
-    await tap(/^Name, host and port/);
-    return world;
 }
 
 describe('the list', () => {
@@ -102,23 +94,14 @@ describe('editing', () => {
     });
 
     test('keeps the typed text if the user decides not to leave', async () => {
-        await editFromInside();
+        await launchListWith([]);
+        await tap('Edit Riverside Office');
         await type('Name (optional)', 'Annexe');
 
         await tap('Back');
         await tap('Keep editing');
 
         expect(screen.getByLabelText('Name (optional)')).toHaveDisplayValue('Annexe');
-    });
-
-    test("can delete the open network, and leaves none of that network's screens behind", async () => {
-        await editFromInside();
-
-        await tap('Delete network');
-        await tap('Delete from this phone');
-        await see('No networks yet');
-
-        expect(router.canGoBack()).toBe(false);
     });
 
     test('says so if the network is gone', async () => {
