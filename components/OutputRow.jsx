@@ -1,13 +1,13 @@
-import Slider from '@react-native-community/slider';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { MAX_DIMMER_LEVEL } from '../constants/limits';
-import { palette, sizes, spacing } from '../constants/theme';
+import { spacing } from '../constants/theme';
 import { useApp } from '../hooks/useApp';
 import { useIsConnected, useNetwork, useNetworkState } from '../hooks/useNetwork';
 import { setOutput } from '../services/network/outputs';
 import { isBonded } from '../utils/devices';
 import { outputLabel } from '../utils/readings';
+import DimmerSlider from './DimmerSlider';
 import Fill from './Fill';
 import Icon from './Icon';
 import Row from './Row';
@@ -62,26 +62,16 @@ export default function OutputRow({ device, output }) {
                 />
             </Row>
             {isDimmer && (
-                <Slider
-                    aria-label={`${label} level`}
-                    value={value}
-                    maximumValue={MAX_DIMMER_LEVEL}
-                    step={1}
-                    disabled={disabled || isPending}
-                    minimumTrackTintColor={disabled ? palette.outline : palette.action}
-                    maximumTrackTintColor={palette.track}
-                    thumbTintColor={disabled ? palette.outline : palette.onAction}
-                    thumbSize={24}
-                    style={styles.slider}
-                    onSlidingStart={() => setDraggedValue(value)}
-                    onValueChange={(level) => setDraggedValue((dragged) => (dragged === null ? null : level))}
-                    onSlidingComplete={release}
+                <DimmerSlider
+                    label={`${label} level`}
+                    level={value}
+                    disabled={disabled}
+                    busy={isPending}
+                    onGrab={() => setDraggedValue(value)}
+                    onDrag={(level) => setDraggedValue((dragged) => (dragged === null ? null : level))}
+                    onRelease={release}
                 />
             )}
         </View>
     );
 }
-
-const styles = StyleSheet.create({
-    slider: { height: sizes.touch },
-});

@@ -6,7 +6,8 @@ test('a dimmer that is refused goes back to its level and shows a toast', async 
     const { gateway } = await launchHomeWith([hall]);
     gateway.faults.set('output.set', 'refuse');
 
-    await fireEvent(screen.getByLabelText('Dimmer 0 level'), 'slidingComplete', 80);
+    const slider = screen.getByTestId('dimmer-slider', { includeHiddenElements: true });
+    await fireEvent(slider, 'slidingComplete', 80);
 
     expect(await see('Dimmer 0 on Hall did not change')).toBeOnTheScreen();
     expect(screen.getByText('20%')).toBeVisible();

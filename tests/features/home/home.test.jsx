@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as readings from '../../../utils/readings';
 import { eventually, launch, launchHomeWith, see, tap, type, wait } from '../../support/screens';
 
@@ -61,6 +61,17 @@ test("a dimmer's switch goes back to its last level", async () => {
     await wait(500);
 
     expect(gateway.requestsFor('output.set').map((request) => request.args.value)).toEqual([0, 35]);
+});
+
+test("a screen reader's step moves a dimmer by ten", async () => {
+    const { gateway } = await launchHomeWith([{ ...HALL, outputs: [{ kind: 'dimmer', value: 35 }] }]);
+
+    await fireEvent(screen.getByLabelText('Dimmer 0 level'), 'accessibilityAction', {
+        nativeEvent: { actionName: 'increment' },
+    });
+    await wait(500);
+
+    expect(gateway.nodeAt(1).outputs[0].value).toBe(45);
 });
 
 test('pulling to refresh reads every device', async () => {
