@@ -6,7 +6,6 @@ export function createAppState() {
 
     return {
         isInFront: () => state !== 'background',
-        isActive: () => state === 'active',
         onActive: listeners.add,
 
         listenerCount: listeners.count,

@@ -35,7 +35,7 @@ export function createLink({ openSocket, gatewayId, getEndpoint, listeners }) {
 
     function hangUp() {
         clearTimeout(timer);
-        attempt?.abort.abort();
+        attempt?.controller.abort();
         attempt?.connection?.close();
         attempt = null;
         radio.refuseWaiting();
@@ -53,11 +53,11 @@ export function createLink({ openSocket, gatewayId, getEndpoint, listeners }) {
 
     async function connect(stateMeanwhile) {
         hangUp();
-        const mine = { abort: new AbortController(), connection: null, gateway: null };
+        const mine = { controller: new AbortController(), connection: null, gateway: null };
         attempt = mine;
         report({ state: stateMeanwhile, error: current.error, retryAt: null });
         try {
-            const socket = await connectSocket(openSocket, getEndpoint(), mine.abort.signal);
+            const socket = await connectSocket(openSocket, getEndpoint(), mine.controller.signal);
             if (attempt !== mine) return abandonSocket(socket);
             mine.connection = createConnection(socket, {
                 onTraffic: listeners.onTraffic,

@@ -6,6 +6,8 @@ export const CONNECT_TIMEOUT_MS = 5000;
 
 // What Android and iOS report when a web server answers the upgrade request as an ordinary page.
 const NOT_A_WEBSOCKET = /Expected HTTP 101|bad response code|Sec-WebSocket-Accept/i;
+// What Android reports when the answer is not HTTP at all.
+const NOT_HTTP = /Unexpected status line/i;
 
 export function abandonSocket(socket) {
     socket.onmessage = null;
@@ -41,8 +43,12 @@ export function connectSocket(openSocket, { host, port }, signal) {
         }
 
         // The error event carries nothing; the close event that follows it has the reason.
-        socket.onclose = ({ reason }) =>
-            NOT_A_WEBSOCKET.test(reason ?? '') ? fail('incompatible', 'webServer') : giveUp();
+        socket.onclose = (event) => {
+            const reason = event.reason ?? '';
+            if (NOT_A_WEBSOCKET.test(reason)) fail('incompatible', 'webServer');
+            else if (NOT_HTTP.test(reason)) fail('incompatible', 'foreignReply');
+            else giveUp();
+        };
         socket.onopen = () => {
             stopWaiting();
             resolve(socket);

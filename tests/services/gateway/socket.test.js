@@ -29,6 +29,7 @@ test.each([
     ["Expected HTTP 101 response but was '404 Not Found'", 'incompatible'],
     ['Received bad response code from server: 404.', 'incompatible'],
     ['Invalid Sec-WebSocket-Accept response.', 'incompatible'],
+    ['Unexpected status line: SSH-2.0-dropbear', 'incompatible'],
     ['Failed to connect to /127.0.0.1:1438', 'unreachable'],
     [null, 'unreachable'],
 ])('the close reason "%s" means %s', async (reason, kind) => {
