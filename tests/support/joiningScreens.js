@@ -1,5 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { openNodeSocket } from '../../dev/standIns/socket';
 import { eventually, launch, tap, type } from './screens';
+import { newPhone } from './world';
+
+// A phone on which the default port leads to `gateway`. Tests run side by side, so none can listen on it.
+export function phoneThatFinds(gateway) {
+    const openSocket = (url) => openNodeSocket(url.replace(':1438/', `:${gateway.port}/`));
+    return { ...newPhone(), openSocket };
+}
 
 export async function typeEndpoint({ host, port }) {
     await type('Gateway host', host);

@@ -1,8 +1,10 @@
-import { Keyboard } from 'react-native';
+import { useRef } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import PageHeading from '../../../components/PageHeading';
 import PillButton from '../../../components/PillButton';
 import Screen from '../../../components/Screen';
+import { spacing } from '../../../constants/theme';
 import useAnnouncement from '../../../hooks/useAnnouncement';
 import GatewayFinder from './GatewayFinder';
 import NetworkFields from './NetworkFields';
@@ -15,6 +17,7 @@ const WORDS = {
 export default function ConnectForm({ intent, form, flow, search }) {
     const { activity, details } = useStore(flow.store);
     const { title, text, action } = WORDS[intent];
+    const scroller = useRef(null);
     useAnnouncement(activity === 'connecting' ? 'Connecting' : null);
 
     function connect() {
@@ -32,8 +35,11 @@ export default function ConnectForm({ intent, form, flow, search }) {
     async function findGateways() {
         const port = await form.readPort();
         if (port === null) return;
+        form.clearProblem('host');
         Keyboard.dismiss();
         search.start(port);
+        // On a small phone the results would arrive out of sight.
+        scroller.current?.scrollToEnd();
     }
 
     // Cancel goes above, where a double tap on Connect cannot hit it.
@@ -51,15 +57,25 @@ export default function ConnectForm({ intent, form, flow, search }) {
     );
 
     return (
-        <Screen footer={buttons}>
-            <PageHeading title={title} text={text} />
-            <NetworkFields form={form} editable={!activity} onSubmit={connect} />
-            <GatewayFinder
-                search={search}
-                busyHost={activity && details.host}
-                onFind={findGateways}
-                onChoose={connectTo}
-            />
+        <Screen footer={buttons} scrolls={false}>
+            <ScrollView
+                ref={scroller}
+                contentContainerStyle={styles.content}
+                keyboardShouldPersistTaps="handled"
+            >
+                <PageHeading title={title} text={text} />
+                <NetworkFields form={form} editable={!activity} onSubmit={connect} />
+                <GatewayFinder
+                    search={search}
+                    busyHost={activity && details.host}
+                    onFind={findGateways}
+                    onChoose={connectTo}
+                />
+            </ScrollView>
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+});

@@ -17,15 +17,16 @@ export default function ConnectScreen({ intent }) {
     const form = useNetworkForm({ host: '', port: DEFAULT_PORT, name: '' });
     const search = useScreenJob(createGatewaySearch);
     const flow = useScreenJob((app) => createConnectFlow(app, intent));
-    const step = useStore(flow.store, (state) => state.step);
+    const { step, activity } = useStore(flow.store);
 
-    usePreventRemove(step === 'failed', flow.backToForm);
+    // Back cancels a connection first. Left running, it could open its sheet over the guard's question.
+    usePreventRemove(step === 'failed' || activity === 'connecting', flow.backToForm);
     useEffect(() => {
         if (step === 'opened') router.replace('/home');
     }, [step, router]);
 
     function closeSheet(name) {
-        if (name !== undefined) form.fill({ name });
+        if (name !== undefined) form.fill({ name }, { isTyped: true });
         flow.backToForm();
     }
 
@@ -37,7 +38,7 @@ export default function ConnectScreen({ intent }) {
                 <GatewaySheet intent={intent} flow={flow} onClose={closeSheet} />
             )}
             <DiscardGuard
-                hasChanges={form.isDirty && step === 'form'}
+                hasChanges={form.isDirty && step === 'form' && !activity}
                 title="Discard what you typed?"
                 text="No network has been saved."
             />

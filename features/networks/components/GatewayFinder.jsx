@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import PillButton from '../../../components/PillButton';
@@ -10,6 +11,8 @@ import FoundGatewayRow from './FoundGatewayRow';
 import SearchNotice from './SearchNotice';
 import SearchProgress from './SearchProgress';
 
+const DOUBLE_TAP_MS = 500;
+
 function summarise(phase, gateways) {
     if (gateways.length > 0) return `${countOf(gateways.length, 'gateway')} found`;
     return { searching: 'Searching…', stopped: 'Search stopped' }[phase];
@@ -19,13 +22,20 @@ function summarise(phase, gateways) {
 export default function GatewayFinder({ search, busyHost, onFind, onChoose }) {
     const phase = useStore(search.store, (state) => state.phase);
     const gateways = useStore(search.store, (state) => state.gateways);
+    const startedAt = useRef(0);
+    const isSearching = phase === 'searching';
     const summary = summarise(phase, gateways);
     useAnnouncement(summary);
 
-    const button =
-        phase === 'searching'
-            ? { icon: 'close', label: 'Stop search', onPress: search.stop }
-            : { icon: 'radar', label: 'Find gateways', onPress: onFind };
+    // Stop takes the place of Find, and so would get the second half of a double tap.
+    function findOrStop() {
+        if (!isSearching) {
+            startedAt.current = Date.now();
+            onFind();
+        } else if (Date.now() - startedAt.current > DOUBLE_TAP_MS) {
+            search.stop();
+        }
+    }
 
     return (
         <View style={styles.finder}>
@@ -45,7 +55,9 @@ export default function GatewayFinder({ search, busyHost, onFind, onChoose }) {
                     compact
                     style={styles.button}
                     disabled={Boolean(busyHost)}
-                    {...button}
+                    icon={isSearching ? 'close' : 'radar'}
+                    label={isSearching ? 'Stop search' : 'Find gateways'}
+                    onPress={findOrStop}
                 />
             </Row>
             {gateways.map((gateway) => (
@@ -64,7 +76,8 @@ export default function GatewayFinder({ search, busyHost, onFind, onChoose }) {
 }
 
 const styles = StyleSheet.create({
-    finder: { gap: spacing.dense },
+    // The room for results is there before they are, so that nothing has to scroll under a thumb.
+    finder: { minHeight: 300, gap: spacing.dense },
     header: { paddingTop: spacing.sm, paddingBottom: spacing.dense },
     words: { flex: 1, paddingLeft: spacing.xs },
     button: { maxWidth: '60%' },

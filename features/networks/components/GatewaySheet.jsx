@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 import ErrorNotice from '../../../components/ErrorNotice';
+import Notice from '../../../components/Notice';
 import PillButton from '../../../components/PillButton';
 import Sheet from '../../../components/Sheet';
 import useAnnouncement from '../../../hooks/useAnnouncement';
@@ -60,8 +61,14 @@ export default function GatewaySheet({ intent, flow, onClose }) {
     return (
         <Sheet title={title} subtitle={formatEndpoint(details)} footer={buttons} onClose={close}>
             <ErrorNotice error={error} />
+            {activity === 'checking' && (
+                <Notice
+                    title="No reply yet"
+                    text="Check the gateway's power and Wi-Fi. Hopwise carries on when it answers."
+                />
+            )}
             {isEmpty ? (
-                <NewNetworkFields control={control} host={details.host} editable={!isBusy} />
+                <NewNetworkFields control={control} host={details.host} saved={saved} editable={!isBusy} />
             ) : (
                 <NetworkInUse status={status} saved={saved} />
             )}

@@ -22,7 +22,7 @@ function RadioField({ range, ...fieldProps }) {
     );
 }
 
-export default function NewNetworkFields({ control, host, editable }) {
+export default function NewNetworkFields({ control, host, saved, editable }) {
     const everyField = { control, editable, returnKeyType: 'done' };
 
     return (
@@ -30,6 +30,9 @@ export default function NewNetworkFields({ control, host, editable }) {
             <ThemedText color="inkSoft">
                 It has no bonded devices, so you can start a new network on it.
             </ThemedText>
+            {saved && (
+                <Hint>{`It is already saved as ${saved.name}. The new network takes that place, and stored device names and readings are kept.`}</Hint>
+            )}
             <FormField
                 {...everyField}
                 name="name"

@@ -5,13 +5,14 @@ import { readTypedHost, typedHostProblem } from '../utils/typedHost';
 
 // The form behind NetworkFields.
 export default function useNetworkForm(initial) {
-    const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm({
+    const { clearErrors, control, formState, getValues, handleSubmit, setValue, trigger } = useForm({
         defaultValues: { host: initial.host, port: String(initial.port), name: initial.name },
     });
 
-    function fill(values) {
+    // `isTyped` values are the user's own words, which are not given up without a question.
+    function fill(values, { isTyped = false } = {}) {
         for (const [field, value] of Object.entries(values)) {
-            setValue(field, String(value), { shouldValidate: true });
+            setValue(field, String(value), { shouldValidate: true, shouldDirty: isTyped });
         }
     }
 
@@ -25,6 +26,7 @@ export default function useNetworkForm(initial) {
     return {
         control,
         isDirty: formState.isDirty,
+        clearProblem: clearErrors,
         fill,
         tidyHost,
 

@@ -4,6 +4,10 @@ import { givenName } from '../utils/networkNames';
 import { prepareGateway } from './prepareGateway';
 import { findSavedNetwork, saveAndOpen } from './savedNetworks';
 
+const idleOn = (step) => ({ step, activity: null, error: null });
+const isEmpty = (status) => status.nodes.length === 0;
+const offerFor = (status) => idleOn(isEmpty(status) ? 'empty' : 'inUse');
+
 // Takes the user from a host and port to an open network. `intent` is 'join' or 'create'.
 export function createConnectFlow(app, intent) {
     const { appState, haptics, openSocket } = app.adapters;
@@ -26,15 +30,16 @@ export function createConnectFlow(app, intent) {
         attempt?.abort();
         attempt = new AbortController();
         const { signal } = attempt;
-        const show = (state) => signal.aborted || store.setState(state);
+        function show(state) {
+            if (!signal.aborted) store.setState(state);
+        }
 
         show({ activity });
         try {
-            const step = await task({ signal, show });
-            show({ step, activity: null, error: null });
+            await task({ signal, show });
         } catch (error) {
             if (!signal.aborted) haptics.error();
-            show({ step: stepOnFailure, activity: null, error });
+            show({ ...idleOn(stepOnFailure), error });
         }
     }
 
@@ -46,11 +51,12 @@ export function createConnectFlow(app, intent) {
     }
 
     async function open(name, status, { signal, show }) {
-        if (signal.aborted) return 'form';
+        if (signal.aborted) return;
         show({ activity: 'opening' });
         await saveAndOpen(app, { ...store.getState().details, name }, status);
         haptics.success();
-        return 'opened';
+        // The network has been saved, so a cancel in the meantime came too late.
+        store.setState(idleOn('opened'));
     }
 
     // A saved network keeps its name: the typed one may have been meant for another gateway.
@@ -62,9 +68,9 @@ export function createConnectFlow(app, intent) {
     function connect(details) {
         async function task(running) {
             const { status, saved } = await askGateway(running);
-            const isEmpty = status.nodes.length === 0;
-            if (intent === 'create') return isEmpty ? 'empty' : 'inUse';
-            return isEmpty && !saved ? 'empty' : openAsItIs(details.name, running);
+            const needsChoice = intent === 'create' || (isEmpty(status) && !saved);
+            if (needsChoice) running.show(offerFor(status));
+            else await openAsItIs(details.name, running);
         }
         store.setState({ details });
         return run('connecting', task, { stepOnFailure: 'failed' });
@@ -81,11 +87,11 @@ export function createConnectFlow(app, intent) {
                     signal: running.signal,
                     onChecking: () => running.show({ activity: 'checking' }),
                 });
-                return await open(name, prepared, running);
+                await open(name, prepared, running);
             } catch (error) {
                 if (error.code !== 'not_empty') throw error;
-                await askGateway(running);
-                return 'inUse';
+                const answer = await askGateway(running);
+                running.show(offerFor(answer.status));
             }
         });
     }
@@ -101,7 +107,9 @@ export function createConnectFlow(app, intent) {
     }
 
     // A second tap does nothing.
-    const whenIdle = (action) => async (input) => store.getState().activity || action(input);
+    const whenIdle = (action) => async (input) => {
+        if (!store.getState().activity) await action(input);
+    };
 
     return {
         store,
@@ -111,7 +119,7 @@ export function createConnectFlow(app, intent) {
 
         backToForm() {
             attempt?.abort();
-            store.setState({ step: 'form', activity: null, error: null });
+            store.setState(idleOn('form'));
         },
 
         // Call when the screen appears, and call the result when it goes.

@@ -30,7 +30,10 @@ export function createGatewaySearch({ adapters, database, toasts }) {
     }
 
     async function search(port, signal) {
-        const show = (state) => signal.aborted || store.setState(state);
+        function show(state) {
+            if (!signal.aborted) store.setState(state);
+        }
+
         const connection = await adapters.wifi.describeConnection();
         show({ connection, phase: connection.address ? 'searching' : 'impossible' });
         if (!connection.address) return;

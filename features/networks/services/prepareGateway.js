@@ -1,5 +1,6 @@
 import { GatewayError } from '../../../services/gateway/errors';
 import { visitGateway, withGateway } from '../../../services/gateway/visit';
+import { pause } from '../../../utils/pause';
 
 const CHECK_AGAIN_MS = 1000;
 
@@ -19,7 +20,7 @@ export async function prepareGateway(openSocket, { endpoint, gatewayId, radio, s
         while (!signal?.aborted) {
             const status = await visitGateway(openSocket, endpoint, signal).catch(() => null);
             if (status && !status.changing) return status;
-            await new Promise((resolve) => setTimeout(resolve, CHECK_AGAIN_MS));
+            await pause(CHECK_AGAIN_MS);
         }
         throw new GatewayError('dropped');
     }

@@ -1,10 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openNodeSocket } from '../../../dev/standIns/socket';
 import { nodesAt } from '../../support/joining';
-import { launchConnect, submitEndpoint } from '../../support/joiningScreens';
+import { launchConnect, phoneThatFinds, submitEndpoint } from '../../support/joiningScreens';
 import { launch, see, tap, type, wait } from '../../support/screens';
 import { webServer } from '../../support/strangers';
-import { gatewayWith, newPhone } from '../../support/world';
+import { gatewayWith } from '../../support/world';
 
 describe('the form', () => {
     test('starts on port 1438', async () => {
@@ -44,13 +43,13 @@ describe('the form', () => {
         expect(await see(reason)).toBeVisible();
     });
 
-    test('can be used again after Cancel', async () => {
+    test.each(['Cancel', 'Back'])('can be used again after %s during a connection', async (button) => {
         const gateway = await gatewayWith([]);
         gateway.faults.set('status', 'silent');
         await launchConnect();
         await submitEndpoint(gateway);
 
-        await tap('Cancel');
+        await tap(button);
         await wait(6000);
 
         expect(screen.getByRole('button', { name: 'Connect' })).toBeEnabled();
@@ -70,9 +69,7 @@ describe('the form', () => {
 describe('Find gateways', () => {
     test('leads from a fresh install to the devices in three taps, with nothing typed', async () => {
         const gateway = await gatewayWith(nodesAt(1, 2));
-        // Tests run side by side, so none can have the default port to itself.
-        const openSocket = (url) => openNodeSocket(url.replace(':1438/', `:${gateway.port}/`));
-        await launch({ ...newPhone(), openSocket });
+        await launch(phoneThatFinds(gateway));
 
         await tap('Connect to a network');
         await tap('Find gateways');
@@ -111,11 +108,34 @@ describe('Find gateways', () => {
         expect(sifts).not.toHaveBeenCalled();
     });
 
+    test('takes back the complaint about a missing host', async () => {
+        const { phone } = await launchConnect();
+        phone.wifi.leave();
+        await tap('Connect');
+        await see("Enter the gateway's host");
+
+        await tap('Find gateways');
+        await wait(100);
+
+        expect(screen.queryByText("Enter the gateway's host")).toBeNull();
+    });
+
+    test('is not stopped by a double tap', async () => {
+        const { phone } = await launchConnect();
+        jest.spyOn(phone.wifi, 'answersHttp').mockReturnValue(new Promise(() => {}));
+
+        await tap('Find gateways');
+        await tap('Stop search');
+
+        expect(screen.getByText('Searching…')).toBeVisible();
+    });
+
     test.each(['Stop search', 'Back'])('is stopped by %s', async (button) => {
         const { phone } = await launchConnect();
         const sifts = jest.spyOn(phone.wifi, 'answersHttp').mockReturnValue(new Promise(() => {}));
         await tap('Find gateways');
         await see('Looking through 127.0.0.x on port 1438');
+        await wait(500);
 
         await tap(button);
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { commandsSentTo, nodesAt } from '../../support/joining';
-import { launchConnect, submitEndpoint, typeEndpoint } from '../../support/joiningScreens';
-import { launch, see, tap, type } from '../../support/screens';
+import { launchConnect, phoneThatFinds, submitEndpoint, typeEndpoint } from '../../support/joiningScreens';
+import { launch, launchHomeWith, see, tap, type, wait } from '../../support/screens';
 import { gatewayWith } from '../../support/world';
 
 async function chooseForCreate(nodes) {
@@ -46,6 +46,42 @@ test('a refusal is shown in the sheet, with the choices kept', async () => {
     await see('The gateway is busy');
 
     expect(screen.getByLabelText('RF channel')).toHaveDisplayValue('11');
+});
+
+test('a gateway that goes quiet during the clear is said to be waited for', async () => {
+    const gateway = await chooseForCreate([]);
+    await see('This gateway is empty');
+    gateway.faults.set('*', 'drop', { after: 1 });
+
+    await tap('Create new network');
+
+    expect(await see('No reply yet')).toBeOnTheScreen();
+});
+
+test('a name typed in the sheet is not lost without a question', async () => {
+    const gateway = await gatewayWith([]);
+    await launch(phoneThatFinds(gateway));
+    await tap('Create a network');
+    await tap('Find gateways');
+    await tap(/Empty, ready/);
+    await type('Network name', 'Greenhouse');
+    await tap('Close');
+    await wait(1000);
+
+    await tap('Back');
+
+    expect(await see('Discard what you typed?')).toBeOnTheScreen();
+});
+
+test('Create names the saved network whose place it would take', async () => {
+    const { gateway } = await launchHomeWith([]);
+    await tap('Networks');
+    await tap('Create');
+
+    await typeEndpoint(gateway);
+    await tap('Continue');
+
+    expect(await see(/already saved as Riverside Office/)).toBeOnTheScreen();
 });
 
 test('Create on a gateway with devices says how many, and offers to join', async () => {

@@ -73,6 +73,18 @@ test('a gateway with two hosts is listed once', async () => {
     expect(state().gateways).toHaveLength(1);
 });
 
+test('a gateway whose answer outlasts a restarted search is listed once', async () => {
+    const gateway = await gatewayWith([]);
+    gateway.faults.set('status', 'late', { delayMs: 1000 });
+    const { search, state } = await newSearch();
+    search.start(gateway.port);
+    await until(() => gateway.requests.length === 1);
+
+    await waitOut(search.start(gateway.port));
+
+    expect(state().gateways).toHaveLength(1);
+});
+
 test('a web server on the same port is left out', async () => {
     const { port } = await webServer();
     const { search, state } = await newSearch();

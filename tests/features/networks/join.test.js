@@ -88,6 +88,17 @@ test.each([
     expect(world.flow.store.getState()).toMatchObject({ step: 'form', error: null });
 });
 
+test('a cancel that comes too late to stop the save does not hide the saved network', async () => {
+    const gateway = await gatewayWith([]);
+    const { flow } = await connectTo(gateway);
+    const joining = flow.join('Workbench');
+
+    flow.backToForm();
+    await waitOut(joining);
+
+    expect(flow.store.getState().step).toBe('opened');
+});
+
 test('a connection that stalls under the permission prompt is made again once that is answered', async () => {
     const gateway = await gatewayWith(nodesAt(1));
     const phone = newPhone();

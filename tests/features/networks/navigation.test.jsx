@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { pause } from '../../../utils/pause';
 import { nodesAt } from '../../support/joining';
 import { launchConnect, submitEndpoint } from '../../support/joiningScreens';
 import { eventually, launch, launchHomeWith, see, tap, wait } from '../../support/screens';
@@ -17,7 +18,7 @@ async function openRoutes() {
 function slowDownReads(database) {
     const { read } = database;
     jest.spyOn(database, 'read').mockImplementation(async (query) => {
-        await new Promise((resolve) => setTimeout(resolve, 300));
+        await pause(300);
         return read(query);
     });
 }
