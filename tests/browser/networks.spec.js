@@ -29,6 +29,18 @@ test('a gateway that is found on the Wi-Fi is joined with a tap, and read in the
     await expect(page.getByText(/^Reading devices [1-9]\d* of 120$/)).toBeVisible();
 });
 
+test('on a small phone, a gateway that is found comes into view by itself', async ({ page, gatewayWith }) => {
+    const gateway = await gatewayWith([]);
+    await page.setViewportSize({ width: 320, height: 520 });
+    await page.goto('/');
+    await tap(page, 'Connect to a network');
+    await page.getByLabel('Port', { exact: true }).fill(String(gateway.port));
+
+    await tap(page, 'Find gateways');
+
+    await expect(page.getByRole('button', { name: 'Empty, ready' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a network is created with the chosen name and channel', async ({ page, gatewayWith }) => {
     const gateway = await gatewayWith([]);
     await page.goto('/');
