@@ -32,7 +32,8 @@ export default function Sheet({ title, subtitle, footer, isRoute = false, onClos
             closeAnimationConfig={{ duration: 250 }}
             containerStyle={styles.sheet}
             indicatorStyle={styles.grip}
-            onClose={() => onClose()}
+            // The library calls this from a timer, even if the sheet has been unmounted meanwhile.
+            onClose={() => sheet.current && onClose()}
         >
             <Row style={styles.header}>
                 <Fill>
@@ -49,12 +50,12 @@ export default function Sheet({ title, subtitle, footer, isRoute = false, onClos
             </Row>
             <ScrollView
                 style={styles.body}
-                contentContainerStyle={styles.section}
+                contentContainerStyle={[styles.section, Boolean(footer) && styles.aboveFooter]}
                 keyboardShouldPersistTaps="handled"
             >
                 {children}
             </ScrollView>
-            {Boolean(footer) && <View style={styles.section}>{footer}</View>}
+            {Boolean(footer) && <View style={[styles.section, styles.footer]}>{footer}</View>}
         </ActionSheet>
     );
 }
@@ -71,4 +72,6 @@ const styles = StyleSheet.create({
     header: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
     body: { flexGrow: 0, flexShrink: 1 },
     section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+    aboveFooter: { paddingBottom: spacing.xs },
+    footer: { paddingTop: spacing.md },
 });

@@ -46,6 +46,7 @@ export default function TextField({
                     style={[
                         styles.input,
                         mono && styles.mono,
+                        inputProps.multiline && styles.multiline,
                         inputProps.editable === false && styles.locked,
                     ]}
                     onFocus={handleFocus}
@@ -92,6 +93,7 @@ const styles = StyleSheet.create({
         color: palette.ink,
     },
     mono: { fontFamily: fonts.mono },
+    multiline: { paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
     locked: { color: palette.inkMuted },
     suffix: { paddingRight: spacing.lg - 2 },
     note: { paddingHorizontal: spacing.xs },
