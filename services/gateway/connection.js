@@ -60,7 +60,7 @@ export function createConnection(socket, listeners = {}) {
         if (unanswered.has(id)) {
             const { request, shape } = unanswered.get(id);
             const outcome = readReply(frame.message, request, shape);
-            finish(id, outcome, replyEntry(request, frame, outcome.error));
+            finish(id, outcome, replyEntry(request, frame, outcome));
         } else if (nodeSeen) {
             listeners.onTraffic?.(nodeSeenEntry(nodeSeen, frame));
             listeners.onNodeSeen?.({ address: nodeSeen.addr, rssi: nodeSeen.rssi });

@@ -17,7 +17,7 @@ function entry({ at = Date.now(), address = null, payloadHex = '', json = '', ..
 }
 
 function about(request) {
-    return { command: request.cmd, address: request.addr };
+    return { command: request.cmd, address: request.addr, hwId: request.args.hwId };
 }
 
 // A gateway may echo the key anywhere and in any spelling, so nothing of the frame itself is kept.
@@ -33,13 +33,15 @@ export function requestEntry(request) {
     return entry({ ...about(request), ...payload, direction: 'out', status: 'ok', length: bytes.length });
 }
 
-export function replyEntry(request, frame, error) {
+export function replyEntry(request, frame, { data, error }) {
     const status = error ? 'error' : 'ok';
     const { raw } = frame.message;
     const payload = carriesKey(request)
         ? safeFields(request, { status, code: error?.code ?? undefined })
         : { json: frame.text, payloadHex: typeof raw === 'string' ? raw : '' };
-    return entry({ ...about(request), ...payload, direction: 'in', status, length: frame.length });
+    // Only the reply to a manual bond says which device it was.
+    const hwId = request.args.hwId ?? data?.hwId;
+    return entry({ ...about(request), ...payload, hwId, direction: 'in', status, length: frame.length });
 }
 
 export function noReplyEntry(request, error) {

@@ -7,9 +7,10 @@ export function createLogWriter({ database, store }) {
     const lastAsked = new Map();
     let unsaved = [];
 
-    // Addresses move, so an entry remembers which device it was about. A reply is about the device that
-    // was asked, which may have left the address by the time the reply comes.
-    function hwIdFor({ direction, command, address }) {
+    // Addresses move, so an entry remembers which device it was about, even if its frame does not say.
+    // A reply is about the device that was asked, which may have left the address by the time it comes.
+    function hwIdFor({ hwId, direction, command, address }) {
+        if (hwId) return hwId;
         if (direction === 'in' && lastAsked.has(command)) return lastAsked.get(command);
         return deviceAt(store, address)?.hwId ?? null;
     }

@@ -1,3 +1,4 @@
+import { openQueueWith, pressButton, SPARE } from '../../support/bonding';
 import { waitOut } from '../../support/time';
 import { logOf, openNetworkWith } from '../../support/world';
 
@@ -49,4 +50,24 @@ test('a reply that comes after its device has moved still belongs to that device
     await waitOut(network.onRadio((radio) => radio.moveDevice(HALL, 9)));
 
     expect(await entriesFor(network, 'renumber')).toMatchObject([{ hwId: HALL.hwId }, { hwId: HALL.hwId }]);
+});
+
+test('a bond belongs to the device that it adds', async () => {
+    const { network, bond } = await openQueueWith();
+
+    await bond(SPARE);
+
+    expect(await entriesFor(network, 'bond.smart')).toMatchObject([
+        { hwId: SPARE.hwId },
+        { hwId: SPARE.hwId },
+    ]);
+});
+
+test('the reply to a manual bond belongs to the device that answered', async () => {
+    const { gateway, network, bond } = await openQueueWith();
+    pressButton(gateway, SPARE);
+
+    await bond({}, { source: 'manual' });
+
+    expect(await entriesFor(network, 'bond.manual')).toMatchObject([{ hwId: null }, { hwId: SPARE.hwId }]);
 });
