@@ -13,6 +13,10 @@ export function nameKey(text) {
     return cleanName(text).toLowerCase().toUpperCase().toLowerCase().normalize('NFC');
 }
 
+export function nameKeysOf(devices) {
+    return new Set(devices.map((device) => nameKey(device.name)));
+}
+
 export function nameHolder(text, devices) {
     const key = nameKey(text);
     return devices.find((device) => nameKey(device.name) === key);
@@ -34,16 +38,31 @@ export function nameProblem(text, otherDevices = []) {
         : `${holder.name} is already the name of address ${holder.address}`;
 }
 
-export function defaultDeviceName(hwId, takenNameKeys) {
-    let name = `Device ${hwId}`;
+// `wanted` itself, or "Hall (2)" if that is taken.
+export function freeName(wanted, takenNameKeys) {
+    let name = wanted;
     for (let copy = 2; takenNameKeys.has(nameKey(name)); copy += 1) {
-        name = `Device ${hwId} (${copy})`;
+        const suffix = ` (${copy})`;
+        name =
+            [...wanted]
+                .slice(0, MAX_NAME_LENGTH - suffix.length)
+                .join('')
+                .trimEnd() + suffix;
     }
     return name;
 }
 
+export function defaultDeviceName(hwId, takenNameKeys = new Set()) {
+    return freeName(`Device ${hwId}`, takenNameKeys);
+}
+
 export function isDefaultDeviceName(name) {
     return /^Device [0-9A-F]{8}( \(\d+\))?$/i.test(name);
+}
+
+// The name that someone gave the device. It is empty if the device is only called after its ID.
+export function givenName({ name }) {
+    return isDefaultDeviceName(name) ? '' : name;
 }
 
 export function defaultNetworkName(host) {

@@ -10,7 +10,8 @@
 //   unconfirmed  a manual bond's reply was lost, and `hwId` is what was found at the address
 //   failed       `error` says why
 import { nextFreeAddress } from '../../utils/addresses';
-import { defaultNameAmong, givenName, nextName } from '../../utils/nameSuggestions';
+import { defaultDeviceName, givenName } from '../../utils/names';
+import { nextName } from '../../utils/nameSuggestions';
 
 const ENDED_STATES = ['bonded', 'unconfirmed', 'failed'];
 
@@ -21,7 +22,7 @@ export const isUnconfirmed = (bond) => bond.state === 'unconfirmed';
 export const hasFailed = (bond) => bond.state === 'failed';
 
 export function bondName({ name, hwId }) {
-    return name || (hwId ? defaultNameAmong(hwId) : 'New device');
+    return name || (hwId ? defaultDeviceName(hwId) : 'New device');
 }
 
 // Everything that holds an address or a name: the devices, and the bonds that are under way.

@@ -1,4 +1,5 @@
 // Takes one bond to its end. `update(fields)` is told of each step, and nothing here rejects.
+import { pause } from '../../utils/pause';
 import { findPendingBond } from '../database/pendingBonds';
 import { GatewayError } from '../gateway/errors';
 import { bondByButton, bondedDeviceWithId, bondWithKey, retireDevice } from './sendBond';
@@ -65,7 +66,7 @@ export async function followBond(network, bond, update) {
     const isUndecided = (pending) => pending && !pending.lapsed && !pending.foundHwId;
     try {
         while (isOpen() && isUndecided(await storedBond(network, bond.id))) {
-            await new Promise((resolve) => setTimeout(resolve, LOOK_AGAIN_MS));
+            await pause(LOOK_AGAIN_MS);
         }
         if (isOpen()) await succeed(network, bond.hwId, update);
     } catch (error) {

@@ -1,7 +1,6 @@
 // The part of reconciling that gives each newly bonded device the name that was typed for it.
 import { isBonded } from '../../utils/devices';
-import { defaultNameAmong, freeName, givenName } from '../../utils/nameSuggestions';
-import { nameHolder } from '../../utils/names';
+import { defaultDeviceName, freeName, givenName, nameHolder, nameKeysOf } from '../../utils/names';
 import { listDeviceNames } from '../database/deviceLookups';
 import { setNames } from '../database/devices';
 import { deletePendingBond, listPendingBonds, markLapsed, setFoundHwId } from '../database/pendingBonds';
@@ -14,11 +13,11 @@ function renamesFor({ source, hwId, name, replacesId }, devices) {
 
     const others = devices.filter((other) => other !== device);
     const holder = nameHolder(name, others);
-    if (holder?.id !== replacesId || isBonded(holder))
-        return [{ id: device.id, name: freeName(name, others) }];
+    const isHandedOver = holder && holder.id === replacesId && !isBonded(holder);
+    if (!isHandedOver) return [{ id: device.id, name: freeName(name, nameKeysOf(others)) }];
     return [
         { id: device.id, name },
-        { id: holder.id, name: defaultNameAmong(holder.hwId, devices) },
+        { id: holder.id, name: defaultDeviceName(holder.hwId, nameKeysOf(devices)) },
     ];
 }
 

@@ -1,6 +1,7 @@
 // Importing the library throws wherever its native module is missing, so only index.js loads this file.
 import PQueue from 'p-queue';
 import NfcManager, { NfcAdapter, NfcError, NfcEvents, NfcTech } from 'react-native-nfc-manager';
+import { pause } from '../../utils/pause';
 
 // Android would wait for ever.
 const TIMEOUT_MS = 60_000;
@@ -57,7 +58,7 @@ async function release(request) {
         const isLast = hasEnded;
         await NfcManager.cancelTechnologyRequest();
         if (isLast) return;
-        await new Promise((resolve) => setTimeout(resolve, CANCEL_AGAIN_MS));
+        await pause(CANCEL_AGAIN_MS);
     }
 }
 

@@ -1,4 +1,4 @@
-import { freeName, givenName, nextName } from '../../utils/nameSuggestions';
+import { nextName } from '../../utils/nameSuggestions';
 
 test.each([
     ['Desk 09', 'Desk 10'],
@@ -15,14 +15,4 @@ test.each([
 
 test('counting on skips names that are taken', () => {
     expect(nextName('Desk 1', [{ name: 'DESK 2' }])).toBe('Desk 3');
-});
-
-test('a numbered copy of a long name still fits', () => {
-    const name = 'x'.repeat(40);
-
-    expect(freeName(name, [{ name }])).toBe(`${'x'.repeat(36)} (2)`);
-});
-
-test.each(['Device 0A1B2C3D', 'Device 0A1B2C3D (2)'])('"%s" is not a name that anyone gave', (name) => {
-    expect(givenName({ name })).toBe('');
 });

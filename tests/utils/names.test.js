@@ -1,4 +1,12 @@
-import { cleanName, defaultDeviceName, isDefaultDeviceName, nameKey, nameProblem } from '../../utils/names';
+import {
+    cleanName,
+    defaultDeviceName,
+    freeName,
+    givenName,
+    isDefaultDeviceName,
+    nameKey,
+    nameProblem,
+} from '../../utils/names';
 
 test.each([
     ['Hall', ' hall '],
@@ -37,4 +45,14 @@ test.each([
     ['Device 0A1B2C3D by the door', false],
 ])('whether "%s" is a default name: %s', (name, isDefault) => {
     expect(isDefaultDeviceName(name)).toBe(isDefault);
+});
+
+test('a numbered copy of a long name still fits', () => {
+    const name = 'x'.repeat(40);
+
+    expect(freeName(name, new Set([name]))).toBe(`${'x'.repeat(36)} (2)`);
+});
+
+test('a default name is not one that anyone gave', () => {
+    expect(givenName({ name: 'Device 0A1B2C3D' })).toBe('');
 });

@@ -7,7 +7,7 @@ import OfflineNotice from '../../../components/OfflineNotice';
 import PageHeading from '../../../components/PageHeading';
 import PillButton from '../../../components/PillButton';
 import { spacing } from '../../../constants/theme';
-import { defaultNameAmong } from '../../../utils/nameSuggestions';
+import { defaultDeviceName } from '../../../utils/names';
 import useBondForm from '../hooks/useBondForm';
 import useFlow from '../hooks/useFlow';
 import useIsKeyboardUp from '../hooks/useIsKeyboardUp';
@@ -96,7 +96,7 @@ export default function ConfirmStep() {
             {!replaced && (
                 <NameField
                     {...form.nameField}
-                    placeholder={returning?.name ?? (hwId ? defaultNameAmong(hwId) : 'Optional')}
+                    placeholder={returning?.name ?? (hwId ? defaultDeviceName(hwId) : 'Optional')}
                     onFocus={() => setIsNameFocused(true)}
                     onBlur={() => setIsNameFocused(false)}
                 />

@@ -1,6 +1,6 @@
 import { hasFailed, holdersAmong, suggestNext } from '../../../services/bonding/bonds';
 import { nextFreeAddress } from '../../../utils/addresses';
-import { givenName } from '../../../utils/nameSuggestions';
+import { givenName } from '../../../utils/names';
 
 // A failed bond's own address, or the next one if that has been taken since.
 export const addressToRetry = (bond, holders) => nextFreeAddress(holders, bond.address - 1);
