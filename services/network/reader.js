@@ -5,8 +5,6 @@ import { deviceToAddress, findDevice } from './store';
 
 // Reads one device, and stores the values only if they are certainly that device's.
 export function createReader({ link, store, records, attempts }) {
-    let latestSave = null;
-
     async function ask(gateway, device, { enumerate, index }) {
         attempts.noteAsked(device.id);
         try {
@@ -45,11 +43,7 @@ export function createReader({ link, store, records, attempts }) {
                 const request = { enumerate: enumerate || device.needsEnumeration, index };
                 const reply = await ask(gateway, device, request);
                 // Begun here so that replies are saved in order; awaited below so that the radio moves on.
-                const earlierSave = latestSave;
-                latestSave = save(device, reply, request);
-                // The radio keeps only one reply ahead, or the user's own saves would wait behind a backlog.
-                await Promise.allSettled([earlierSave]);
-                return { saving: latestSave };
+                return { saving: save(device, reply, request) };
             },
             { priority },
         );
