@@ -1,8 +1,7 @@
+import { pause } from '../../utils/pause';
 import { GatewayError } from '../gateway/errors';
 
 const CHECK_AGAIN_MS = 500;
-
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 // The one way for a change to travel: command, then `status`, then reconcile. Nothing is sent twice.
 export function createChanges({ link, store }) {
