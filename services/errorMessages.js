@@ -6,6 +6,15 @@ const MAX_GATEWAY_TEXT_LENGTH = 200;
 
 const message = (title, text) => ({ title, text });
 
+// An obstacle that the phone found by itself and has already put into words, which can name a device.
+export class DescribedError extends Error {
+    constructor({ title, text }) {
+        super(`${title}. ${text}`);
+        this.name = 'DescribedError';
+        this.description = message(title, text);
+    }
+}
+
 const REFUSALS = {
     address_in_use: message(
         'Address in use',
@@ -104,6 +113,7 @@ function describeRefusal({ code, gatewayText }) {
 }
 
 export function describeError(error) {
+    if (error instanceof DescribedError) return error.description;
     if (error instanceof StorageError) return STORAGE_FAULTS[error.kind];
     if (error instanceof GatewayError)
         return error.kind === 'refused' ? describeRefusal(error) : GATEWAY_FAULTS[error.kind];

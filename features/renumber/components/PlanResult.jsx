@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import ErrorNotice from '../../../components/ErrorNotice';
 import Notice from '../../../components/Notice';
 import OfflineNotice from '../../../components/OfflineNotice';
 import PageHeading from '../../../components/PageHeading';
@@ -11,12 +12,10 @@ import { countOf } from '../../../utils/numbers';
 import useBondedDevices from '../hooks/useBondedDevices';
 import { useOpenPlan } from '../hooks/useRenumbering';
 import useUnfinishedChoices from '../hooks/useUnfinishedChoices';
-import { describeRenumberError } from '../services/errors';
 import { undoDraft } from '../utils/drafts';
 import { arrivalsIn, unmetTargets } from '../utils/planner';
 import { runRows } from '../utils/planRows';
 import PlanList from './PlanList';
-import ProblemNotice from './ProblemNotice';
 
 const needsAttention = (row) => ['failed', 'parked', 'strayed'].includes(row.status);
 
@@ -85,7 +84,7 @@ function CutShort({ run, devices }) {
                 />
                 <OfflineNotice text="Renumbering needs the gateway." />
                 {run.error ? (
-                    <ProblemNotice problem={describeRenumberError(run.error)} />
+                    <ErrorNotice error={run.error} />
                 ) : (
                     <Notice
                         icon="pause-circle-outline"

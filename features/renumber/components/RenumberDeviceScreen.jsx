@@ -4,6 +4,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import AddressMap from '../../../components/AddressMap';
 import BackButton from '../../../components/BackButton';
 import DeviceGone from '../../../components/DeviceGone';
+import ErrorNotice from '../../../components/ErrorNotice';
 import Hint from '../../../components/Hint';
 import Icon from '../../../components/Icon';
 import NumberTag from '../../../components/NumberTag';
@@ -19,11 +20,9 @@ import { ADDRESS_RANGE_TEXT, addressProblem } from '../../../utils/addresses';
 import { parseWholeNumber } from '../../../utils/numbers';
 import useBondedDevices from '../hooks/useBondedDevices';
 import useSaveAndGoBack from '../hooks/useSaveAndGoBack';
-import { describeRenumberError } from '../services/errors';
 import { moveDevice } from '../services/moveDevice';
 import AddressUsedNotice from './AddressUsedNotice';
 import { listStyles } from './listStyles';
-import ProblemNotice from './ProblemNotice';
 
 function CurrentAddress({ address }) {
     return (
@@ -77,7 +76,7 @@ function AddressForm({ device, devices }) {
 
     const footer = (
         <>
-            <ProblemNotice problem={move.error && describeRenumberError(move.error)} />
+            <ErrorNotice error={move.error} />
             {canMove && (
                 <ThemedText type="note" color="inkSoft" centered>
                     {device.name} moves from {device.address} to {address}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import AddressTag from '../../../components/AddressTag';
 import DeviceGone from '../../../components/DeviceGone';
 import DiscardGuard from '../../../components/DiscardGuard';
+import ErrorNotice from '../../../components/ErrorNotice';
 import Fill from '../../../components/Fill';
 import OfflineNotice from '../../../components/OfflineNotice';
 import OnlineDot from '../../../components/OnlineDot';
@@ -18,10 +19,8 @@ import { useDevice, useIsConnected, useNetwork } from '../../../hooks/useNetwork
 import { isBonded } from '../../../utils/devices';
 import { countOf } from '../../../utils/numbers';
 import useSaveAndGoBack from '../hooks/useSaveAndGoBack';
-import { describeRenumberError } from '../services/errors';
 import { reorderSensors } from '../services/reorderSensors';
 import { assignIndexes, changesIndex } from '../utils/sensorOrder';
-import ProblemNotice from './ProblemNotice';
 import SensorOrderList from './SensorOrderList';
 
 function SensorOrderForm({ device }) {
@@ -57,7 +56,7 @@ function SensorOrderForm({ device }) {
     );
     const footer = (
         <>
-            <ProblemNotice problem={error && describeRenumberError(error)} />
+            <ErrorNotice error={error} />
             {changedCount > 0 && !error && (
                 <ThemedText type="note" color="inkMuted" centered>
                     {changedCount} of {rows.length} sensors get a new index

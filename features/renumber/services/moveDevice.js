@@ -7,7 +7,7 @@ export function moveDevice(network, deviceId, address, { onChecking } = {}) {
         send(gateway) {
             // Checked when its turn comes, as the address may have been taken while it waited.
             const problem = addressProblem(address, network.bondedDevices());
-            if (problem) throw new RenumberError({ title: problem, text: 'The move was not sent.' });
+            if (problem) throw new RenumberError({ title: 'The move was not sent', text: `${problem}.` });
             return gateway.moveDevice(network.deviceToAddress(deviceId), address);
         },
         happened: () => network.findDevice(deviceId)?.address === address,

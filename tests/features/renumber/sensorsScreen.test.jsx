@@ -111,3 +111,14 @@ test('an order cannot be changed or saved while the gateway is offline', async (
     expect(await rowOf(20)).toBeDisabled();
     expect(button('Save')).toBeDisabled();
 });
+
+test('an order that is not confirmed after the user has left is explained in a toast', async () => {
+    const { gateway } = await launchSensors();
+    gateway.faults.set('sensor.enumerate', 'silent');
+    await move(20, 'moveUp');
+    await tap('Save');
+
+    await tap('Back');
+
+    expect(await see(/has not listed its sensors since/)).toBeOnTheScreen();
+});
