@@ -3,7 +3,6 @@ import ErrorNotice from '../../../components/ErrorNotice';
 import Notice from '../../../components/Notice';
 import OfflineNotice from '../../../components/OfflineNotice';
 import PageHeading from '../../../components/PageHeading';
-import PillButton from '../../../components/PillButton';
 import Screen from '../../../components/Screen';
 import useAction from '../../../hooks/useAction';
 import { useAdapters } from '../../../hooks/useApp';
@@ -15,6 +14,7 @@ import { useRenumbering, useUnfinished } from '../hooks/useRenumbering';
 import { RenumberError } from '../services/errors';
 import { planMoves, planProblem, unmetTargets } from '../utils/planner';
 import { previewRows } from '../utils/planRows';
+import DelayedButton from './DelayedButton';
 import PlanList from './PlanList';
 import PlanSummary from './PlanSummary';
 import ProblemNotice from './ProblemNotice';
@@ -53,9 +53,9 @@ export default function PlanPreview({ draft }) {
         <>
             <ErrorNotice error={error} />
             {hasNothingToDo ? (
-                <PillButton label="Done" onPress={close.run} />
+                <DelayedButton label="Done" onPress={close.run} />
             ) : (
-                <PillButton
+                <DelayedButton
                     label={`Renumber ${countOf(unmetTargets(devices, targets).length, 'device')}`}
                     disabled={Boolean(problem) || !isConnected || isBlocked}
                     busy={start.busy}

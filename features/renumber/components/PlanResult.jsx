@@ -15,6 +15,7 @@ import useUnfinishedChoices from '../hooks/useUnfinishedChoices';
 import { undoDraft } from '../utils/drafts';
 import { arrivalsIn, unmetTargets } from '../utils/planner';
 import { runRows } from '../utils/planRows';
+import DelayedButton from './DelayedButton';
 import PlanList from './PlanList';
 
 const needsAttention = (row) => ['failed', 'parked', 'strayed'].includes(row.status);
@@ -38,7 +39,7 @@ function Finished({ run, devices }) {
                     onPress={() => openPlan(undo)}
                 />
             )}
-            <PillButton label="Done" style={styles.half} onPress={goBack} />
+            <DelayedButton label="Done" style={styles.half} onPress={goBack} />
         </Row>
     );
 

@@ -6,7 +6,6 @@ import Card from '../../../components/Card';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import OfflineNotice from '../../../components/OfflineNotice';
 import PageHeading from '../../../components/PageHeading';
-import PillButton from '../../../components/PillButton';
 import ProgressLine from '../../../components/ProgressLine';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
@@ -16,6 +15,7 @@ import useBondedDevices from '../hooks/useBondedDevices';
 import { useRenumbering } from '../hooks/useRenumbering';
 import { arrivalsIn } from '../utils/planner';
 import { runRows } from '../utils/planRows';
+import DelayedButton from './DelayedButton';
 import PlanList from './PlanList';
 
 const IF_YOU_STOP = 'If you stop, devices that have already moved keep their new address.';
@@ -65,7 +65,7 @@ export default function PlanRunning({ run }) {
             left={!isConnected && <BackButton />}
             scrolls={false}
             footer={
-                <PillButton
+                <DelayedButton
                     kind="quiet"
                     label={run.isStopping ? 'Stopping…' : 'Stop after this step'}
                     busy={run.isStopping}

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { markSeen } from '../../../services/database/devices';
@@ -30,6 +30,23 @@ test('the preview counts the steps and sends nothing', async () => {
 
     expect(screen.getByLabelText('3 steps')).toBeVisible();
     expect(gateway.requestsFor('renumber')).toEqual([]);
+});
+
+test('the second half of a double tap does not start a plan unseen', async () => {
+    const { gateway } = await launchSwap();
+
+    await userEvent.press(button('Renumber 2 devices'));
+    await wait(1000);
+
+    expect(gateway.requestsFor('renumber')).toEqual([]);
+});
+
+test('the second half of a double tap does not stop the plan that it started', async () => {
+    await startSlowSwap();
+
+    await userEvent.press(button('Stop after this step'));
+
+    expect(await see('2 devices moved')).toBeVisible();
 });
 
 test('the preview points out a device that is offline', async () => {
