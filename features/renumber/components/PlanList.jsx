@@ -5,13 +5,13 @@ import { listStyles } from './listStyles';
 import PlanRow from './PlanRow';
 
 // `children` go above the rows, and `hint` below them.
-export default function PlanList({ rows, hint, children }) {
+export default function PlanList({ rows, RowComponent = PlanRow, hint, children }) {
     return (
         <FlatList
             data={rows}
             keyExtractor={(row) => row.hwId}
             renderItem={({ item, index }) => (
-                <PlanRow {...item} isFirst={index === 0} isLast={index === rows.length - 1} />
+                <RowComponent {...item} isFirst={index === 0} isLast={index === rows.length - 1} />
             )}
             windowSize={7}
             contentContainerStyle={listStyles.content}

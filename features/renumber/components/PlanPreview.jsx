@@ -43,7 +43,7 @@ export default function PlanPreview({ draft }) {
     const { targets } = draft;
     const problem = planProblem(devices, targets);
     const steps = problem ? [] : planMoves(devices, targets);
-    const rows = previewRows({ targets, steps }, devices);
+    const rows = previewRows(devices, targets, steps);
     const hasNothingToDo = !problem && steps.length === 0;
     const isBlocked = waitsForEarlier && !start.busy;
     // What the phone itself refuses is already shown above the rows, for as long as it is true.

@@ -10,15 +10,13 @@ import useGoBack from '../../../hooks/useGoBack';
 import { useIsConnected } from '../../../hooks/useNetwork';
 import { countOf } from '../../../utils/numbers';
 import useBondedDevices from '../hooks/useBondedDevices';
-import { useOpenPlan } from '../hooks/useRenumbering';
+import { useOpenPlan, useRenumberingState } from '../hooks/useRenumbering';
 import useUnfinishedChoices from '../hooks/useUnfinishedChoices';
 import { undoDraft } from '../utils/drafts';
 import { arrivalsIn, unmetTargets } from '../utils/planner';
-import { runRows } from '../utils/planRows';
+import { resultRows } from '../utils/planRows';
 import DelayedButton from './DelayedButton';
 import PlanList from './PlanList';
-
-const needsAttention = (row) => ['failed', 'parked', 'strayed'].includes(row.status);
 
 function Finished({ run, devices }) {
     const goBack = useGoBack();
@@ -45,7 +43,7 @@ function Finished({ run, devices }) {
 
     return (
         <Screen scrolls={false} footer={footer}>
-            <PlanList rows={runRows(run, devices)} hint="Other equipment may need the new addresses.">
+            <PlanList rows={resultRows(run, devices)} hint="Other equipment may need the new addresses.">
                 <PageHeading title="Renumbered" />
                 <OfflineNotice text="Undo needs the gateway." />
                 <Notice
@@ -61,7 +59,6 @@ function Finished({ run, devices }) {
 
 function CutShort({ run, devices }) {
     const { resume, putBack, leaveAsIs } = useUnfinishedChoices(run.targets, { onLeft: useGoBack() });
-    const rows = runRows(run, devices);
 
     const footer = (
         <>
@@ -76,7 +73,7 @@ function CutShort({ run, devices }) {
     return (
         <Screen scrolls={false} footer={footer}>
             <PlanList
-                rows={[...rows.filter(needsAttention), ...rows.filter((row) => !needsAttention(row))]}
+                rows={resultRows(run, devices)}
                 hint="Resume and Put back show their plan before anything moves."
             >
                 <PageHeading
@@ -98,7 +95,8 @@ function CutShort({ run, devices }) {
     );
 }
 
-export default function PlanResult({ run }) {
+export default function PlanResult() {
+    const run = useRenumberingState((state) => state.run);
     const Result = run.state === 'finished' ? Finished : CutShort;
     return <Result run={run} devices={useBondedDevices()} />;
 }

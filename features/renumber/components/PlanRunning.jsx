@@ -10,13 +10,13 @@ import ProgressLine from '../../../components/ProgressLine';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import ThemedText from '../../../components/ThemedText';
-import { useIsConnected } from '../../../hooks/useNetwork';
-import useBondedDevices from '../hooks/useBondedDevices';
-import { useRenumbering } from '../hooks/useRenumbering';
+import { useIsConnected, useNetworkState } from '../../../hooks/useNetwork';
+import { useRenumbering, useRenumberingState } from '../hooks/useRenumbering';
 import { arrivalsIn } from '../utils/planner';
-import { runRows } from '../utils/planRows';
+import { progressOf } from '../utils/planRows';
 import DelayedButton from './DelayedButton';
 import PlanList from './PlanList';
+import PlanRow from './PlanRow';
 
 const IF_YOU_STOP = 'If you stop, devices that have already moved keep their new address.';
 
@@ -27,10 +27,13 @@ function KeepAwake() {
 }
 
 // It names the step under way, whose row may be far down a long list.
-function Progress({ run: { steps, done, isChecking }, rows }) {
+function Progress() {
+    const { steps, journeys, done, isChecking } = useRenumberingState((state) => state.run);
+    if (steps.length === 0) return null;
+
     const stepNumber = Math.min(done + 1, steps.length);
     const { hwId, to } = steps[stepNumber - 1];
-    const { name } = rows.find((row) => row.hwId === hwId);
+    const { name } = journeys.find((journey) => journey.hwId === hwId);
 
     return (
         <Card tone="accent">
@@ -51,10 +54,20 @@ function Progress({ run: { steps, done, isChecking }, rows }) {
     );
 }
 
-export default function PlanRunning({ run }) {
+// Each row watches its own device, so a step redraws one row and not the list.
+function RunningRow(journey) {
+    const address = useNetworkState(
+        ({ devices }) => devices.find(({ hwId }) => hwId === journey.hwId)?.address,
+    );
+    const progress = useRenumberingState(({ run }) => progressOf(journey, address, run));
+    return <PlanRow {...journey} {...progress} />;
+}
+
+export default function PlanRunning() {
     const isConnected = useIsConnected();
     const renumbering = useRenumbering();
-    const rows = runRows(run, useBondedDevices());
+    const journeys = useRenumberingState(({ run }) => run.journeys);
+    const isStopping = useRenumberingState(({ run }) => run.isStopping);
     const [isAskingToStop, setIsAskingToStop] = useState(false);
 
     // Without the link no further step is sent, and the wait may be long, so the user is free to go.
@@ -67,19 +80,19 @@ export default function PlanRunning({ run }) {
             footer={
                 <DelayedButton
                     kind="quiet"
-                    label={run.isStopping ? 'Stopping…' : 'Stop after this step'}
-                    busy={run.isStopping}
+                    label={isStopping ? 'Stopping…' : 'Stop after this step'}
+                    busy={isStopping}
                     onPress={renumbering.stopAfterStep}
                 />
             }
         >
             {isConnected && <KeepAwake />}
-            <PlanList rows={rows} hint={IF_YOU_STOP}>
+            <PlanList rows={journeys} RowComponent={RunningRow} hint={IF_YOU_STOP}>
                 <PageHeading title="Renumbering" text="Keep Hopwise open until this finishes." />
                 <OfflineNotice text="The last step will be checked when the gateway is back." />
-                {run.steps.length > 0 && <Progress run={run} rows={rows} />}
+                <Progress />
             </PlanList>
-            {isAskingToStop && !run.isStopping && (
+            {isAskingToStop && !isStopping && (
                 <ConfirmSheet
                     title="Stop renumbering?"
                     text={IF_YOU_STOP}

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useApp } from '../../../hooks/useApp';
 import { useNetwork } from '../../../hooks/useNetwork';
 import { setRenumberDraft } from '../../../services/network/renumberDraft';
@@ -11,7 +12,7 @@ export function useRenumbering() {
 }
 
 export function useRenumberingState(selector) {
-    return useStore(useRenumbering().store, selector);
+    return useStore(useRenumbering().store, useShallow(selector));
 }
 
 // The entries of a plan that has started and not finished, in this launch or an earlier one.

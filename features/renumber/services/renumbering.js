@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { listRenumberTargets, setRenumberTargets } from '../../../services/database/renumberTargets';
 import { perNetwork } from '../../../services/network/perNetwork';
 import { indexByHwId, planMoves, planProblem, unmetTargets } from '../utils/planner';
+import { journeysOf } from '../utils/planRows';
 import { RenumberError } from './errors';
 import { runSteps } from './runSteps';
 
@@ -64,7 +65,8 @@ function createRenumbering(network) {
         const originOf = (hwId) => earlierOf.get(hwId)?.origin ?? deviceWith.get(hwId).address;
         const entries = targets.map(({ hwId, target }) => ({ hwId, origin: originOf(hwId), target }));
         await saveUnfinished(entries);
-        return { targets: entries, steps: planMoves(devices, targets) };
+        const steps = planMoves(devices, targets);
+        return { targets: entries, steps, journeys: journeysOf(devices, targets, steps) };
     }
 
     async function carryOut(draft) {

@@ -1,33 +1,35 @@
-// What a plan's list says of each device: { hwId, name, from, to, status, text }.
+// What a plan's list says of each device: its journey, and a { status, text } that says how it stands.
 import { indexByHwId } from './planner';
-
-// In the order that the devices first move. Those that stay come last.
-function journeys(targets, steps) {
-    const firstStepOf = indexByHwId([...steps].reverse());
-    const targetOf = indexByHwId(targets);
-    const hwIds = new Set([...steps, ...targets].map(({ hwId }) => hwId));
-    return [...hwIds].map((hwId) => {
-        const step = firstStepOf.get(hwId);
-        const to = targetOf.get(hwId).target;
-        return { hwId, from: step?.from ?? to, via: step?.parks ? step.to : null, to };
-    });
-}
 
 const NOT_BONDED = { status: 'failed', text: 'Not bonded' };
 
-function prospectOf(device, { via, to }) {
+// In the order of the new addresses, which is how a user checks a plan. `via` is where a device is parked.
+export function journeysOf(devices, targets, steps) {
+    const deviceWith = indexByHwId(devices);
+    const parkingOf = indexByHwId(steps.filter((step) => step.parks));
+    const journeys = targets.map(({ hwId, target }) => ({
+        hwId,
+        name: deviceWith.get(hwId)?.name ?? `Device ${hwId}`,
+        from: deviceWith.get(hwId)?.address ?? null,
+        via: parkingOf.get(hwId)?.to ?? null,
+        to: target,
+    }));
+    return journeys.sort((first, second) => first.to - second.to);
+}
+
+function prospectOf({ via, to }, device) {
     if (!device) return NOT_BONDED;
     if (device.address === to) return { status: 'planned', text: 'Stays' };
     if (!device.online) return { status: 'offline', text: via ? `Offline, via ${via}` : 'Offline' };
     return { status: 'planned', text: via ? `Via ${via}` : '' };
 }
 
-function progressOf(device, { from, via, to }, run) {
-    if (!device) return NOT_BONDED;
+// `address` is where the device is now, if anywhere.
+export function progressOf({ hwId, from, via, to }, address, run) {
+    if (!address) return NOT_BONDED;
 
-    const { address } = device;
     const isRunning = run.state === 'running';
-    if (device.hwId === run.activeHwId) {
+    if (hwId === run.activeHwId) {
         if (isRunning) return { status: 'moving', text: run.isChecking ? 'Checking…' : 'Moving…' };
         if (address === via) return { status: 'failed', text: `Failed, parked at ${via}` };
         return { status: 'failed', text: `Failed, ${address === from ? 'still' : 'now'} at ${address}` };
@@ -38,23 +40,22 @@ function progressOf(device, { from, via, to }, run) {
     return { status: 'waiting', text: isRunning ? 'Waiting' : `Still at ${from}` };
 }
 
-function toRows({ targets, steps }, devices, describe) {
+export function previewRows(devices, targets, steps) {
     const deviceWith = indexByHwId(devices);
-    return journeys(targets, steps).map((journey) => {
-        const { hwId, from, to } = journey;
-        const device = deviceWith.get(hwId);
-        return { hwId, name: device?.name ?? `Device ${hwId}`, from, to, ...describe(device, journey) };
-    });
-}
-
-// A refused plan has no steps, so `from` comes from the device itself.
-export function previewRows(plan, devices) {
-    return toRows(plan, devices, (device, journey) => ({
-        from: device?.address ?? null,
-        ...prospectOf(device, journey),
+    return journeysOf(devices, targets, steps).map((journey) => ({
+        ...journey,
+        ...prospectOf(journey, deviceWith.get(journey.hwId)),
     }));
 }
 
-export function runRows(run, devices) {
-    return toRows(run, devices, (device, journey) => progressOf(device, journey, run));
+const needsAttention = (row) => ['failed', 'parked', 'strayed'].includes(row.status);
+
+// Those that need attention come first.
+export function resultRows(run, devices) {
+    const deviceWith = indexByHwId(devices);
+    const rows = run.journeys.map((journey) => ({
+        ...journey,
+        ...progressOf(journey, deviceWith.get(journey.hwId)?.address, run),
+    }));
+    return [...rows.filter(needsAttention), ...rows.filter((row) => !needsAttention(row))];
 }

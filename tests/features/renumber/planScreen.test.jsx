@@ -49,6 +49,16 @@ test('the second half of a double tap does not stop the plan that it started', a
     expect(await see('2 devices moved')).toBeVisible();
 });
 
+test('the preview lists the devices in the order of their new addresses', async () => {
+    await launchPlan(roomsAt(1, 2, 3), { 1: 2, 2: 3, 3: 1 });
+
+    expect(screen.getAllByLabelText(/^Room \d, \d to/)).toEqual([
+        screen.getByLabelText(/^Room 3, 3 to 1/),
+        screen.getByLabelText(/^Room 1, 1 to 2/),
+        screen.getByLabelText(/^Room 2, 2 to 3/),
+    ]);
+});
+
 test('the preview points out a device that is offline', async () => {
     await launchSwapWithRoom2Unheard();
 
@@ -129,6 +139,14 @@ test('a failed step is shown on its row, with the cause', async () => {
 
     expect(await see('Device unreachable')).toBeVisible();
     expect(await seeLabel('Room 2, 2 to 1, Failed, still at 2')).toBeVisible();
+});
+
+test('a device that is unbonded in the middle of a plan keeps its name in the result', async () => {
+    const { gateway } = await startSlowSwap();
+
+    gateway.removeNode(2);
+
+    expect(await seeLabel('Room 2, 2 to 1, Not bonded')).toBeVisible();
 });
 
 test('a finished plan can be undone from its result', async () => {
