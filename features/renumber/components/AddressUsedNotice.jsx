@@ -5,13 +5,14 @@ import { addressProblem, nextFreeAddress } from '../../../utils/addresses';
 import { swapDraft } from '../utils/drafts';
 import ProblemNotice from './ProblemNotice';
 
-// Refuses to give `device` the address of `holder`, and offers the two ways round it.
-export default function AddressUsedNotice({ device, holder, devices, onPick }) {
+// Refuses to give `device` the address of `holder`, and offers the ways round it.
+// `canSwap` is false while the holder is still waiting to be bonded.
+export default function AddressUsedNotice({ device, holder, holders, canSwap, onPick }) {
     const network = useNetwork();
     const router = useRouter();
     const disabled = !useIsConnected();
-    const title = addressProblem(holder.address, devices);
-    const nextFree = nextFreeAddress(devices, holder.address);
+    const title = addressProblem(holder.address, holders);
+    const nextFree = nextFreeAddress(holders, holder.address);
 
     function planSwap() {
         setRenumberDraft(network, swapDraft(device, holder));
@@ -22,13 +23,16 @@ export default function AddressUsedNotice({ device, holder, devices, onPick }) {
         const text = 'Every address is in use, and even a swap needs a spare. One must be freed first.';
         return <ProblemNotice problem={{ title, text }} />;
     }
+
+    const pickNextFree = { label: `Use ${nextFree}, next free`, disabled, onPress: () => onPick(nextFree) };
+    if (!canSwap) {
+        const text = 'That device is still being added. Pick a free address.';
+        return <ProblemNotice problem={{ title, text }} actions={[pickNextFree]} />;
+    }
     return (
         <ProblemNotice
             problem={{ title, text: 'Pick a free address, or swap the two.' }}
-            actions={[
-                { label: `Use ${nextFree}, next free`, disabled, onPress: () => onPick(nextFree) },
-                { label: 'Plan a swap', disabled, onPress: planSwap },
-            ]}
+            actions={[pickNextFree, { label: 'Plan a swap', disabled, onPress: planSwap }]}
         />
     );
 }

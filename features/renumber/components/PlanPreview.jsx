@@ -10,9 +10,10 @@ import useGoBack from '../../../hooks/useGoBack';
 import { useIsConnected } from '../../../hooks/useNetwork';
 import { countOf } from '../../../utils/numbers';
 import useBondedDevices from '../hooks/useBondedDevices';
+import useBonds from '../hooks/useBonds';
 import { useRenumbering, useUnfinished } from '../hooks/useRenumbering';
 import { RenumberError } from '../services/errors';
-import { planMoves, planProblem, unmetTargets } from '../utils/planner';
+import { bondsProblem, planMoves, planProblem, unmetTargets } from '../utils/planner';
 import { previewRows } from '../utils/planRows';
 import DelayedButton from './DelayedButton';
 import PlanList from './PlanList';
@@ -26,6 +27,7 @@ export default function PlanPreview({ draft }) {
     const goBack = useGoBack();
     const isConnected = useIsConnected();
     const devices = useBondedDevices();
+    const bonds = useBonds();
     const renumbering = useRenumbering();
     const waitsForEarlier = useUnfinished().length > 0 && !draft.settlesUnfinished;
 
@@ -41,7 +43,7 @@ export default function PlanPreview({ draft }) {
     usePreventRemove(start.busy);
 
     const { targets } = draft;
-    const problem = planProblem(devices, targets);
+    const problem = bondsProblem(bonds) ?? planProblem(devices, targets);
     const steps = problem ? [] : planMoves(devices, targets);
     const rows = previewRows(devices, targets, steps);
     const hasNothingToDo = !problem && steps.length === 0;

@@ -1,5 +1,4 @@
-import { useRef } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useRef, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import AddressMap from '../../../components/AddressMap';
 import BackButton from '../../../components/BackButton';
@@ -16,9 +15,11 @@ import TextField from '../../../components/TextField';
 import ThemedText from '../../../components/ThemedText';
 import { fonts, radii, sizes, spacing } from '../../../constants/theme';
 import { useIsConnected, useNetwork } from '../../../hooks/useNetwork';
+import { holdersAmong } from '../../../services/bonding/bonds';
 import { ADDRESS_RANGE_TEXT, addressProblem } from '../../../utils/addresses';
 import { parseWholeNumber } from '../../../utils/numbers';
 import useBondedDevices from '../hooks/useBondedDevices';
+import useBonds from '../hooks/useBonds';
 import useSaveAndGoBack from '../hooks/useSaveAndGoBack';
 import { moveDevice } from '../services/moveDevice';
 import AddressUsedNotice from './AddressUsedNotice';
@@ -48,13 +49,14 @@ function AddressForm({ device, devices }) {
     const network = useNetwork();
     const isConnected = useIsConnected();
     const scroller = useRef(null);
-    const { control } = useForm({ defaultValues: { address: '' } });
-    const { value: text, onChange: setText } = useController({ control, name: 'address' }).field;
+    const holders = holdersAmong(devices, useBonds());
+    const [text, setText] = useState('');
 
     const address = parseWholeNumber(text);
-    const holderOf = (wanted) => devices.find((other) => other !== device && other.address === wanted);
+    const holderOf = (wanted) =>
+        holders.find((other) => other.hwId !== device.hwId && other.address === wanted);
     const holder = holderOf(address);
-    const canMove = isConnected && !addressProblem(address, devices);
+    const canMove = isConnected && !addressProblem(address, holders);
 
     const move = useSaveAndGoBack((options) => moveDevice(network, device.id, address, options), {
         savedText: `${device.name} is now at address ${address}`,
@@ -121,7 +123,13 @@ function AddressForm({ device, devices }) {
                         />
                     </Row>
                     {holder && (
-                        <AddressUsedNotice device={device} holder={holder} devices={devices} onPick={pick} />
+                        <AddressUsedNotice
+                            device={device}
+                            holder={holder}
+                            holders={holders}
+                            canSwap={devices.includes(holder)}
+                            onPick={pick}
+                        />
                     )}
                     {isConnected && !device.online && (
                         <Hint icon="access-point-off" color="warning">
@@ -130,7 +138,7 @@ function AddressForm({ device, devices }) {
                     )}
                 </View>
                 <AddressMap
-                    holders={devices}
+                    holders={holders}
                     current={device.address}
                     chosen={address}
                     disabled={isLocked}

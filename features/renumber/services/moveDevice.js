@@ -1,3 +1,5 @@
+import { bondQueueOf } from '../../../services/bonding/bondQueue';
+import { holdersAmong } from '../../../services/bonding/bonds';
 import { addressProblem } from '../../../utils/addresses';
 import { RenumberError } from './errors';
 
@@ -6,7 +8,8 @@ export function moveDevice(network, deviceId, address, { onChecking } = {}) {
     return network.change({
         send(gateway) {
             // Checked when its turn comes, as the address may have been taken while it waited.
-            const problem = addressProblem(address, network.bondedDevices());
+            const { bonds } = bondQueueOf(network).store.getState();
+            const problem = addressProblem(address, holdersAmong(network.bondedDevices(), bonds));
             if (problem) throw new RenumberError({ title: 'The move was not sent', text: `${problem}.` });
             return gateway.moveDevice(network.deviceToAddress(deviceId), address);
         },

@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import { bondQueueOf } from '../../../services/bonding/bondQueue';
 import { listRenumberTargets, setRenumberTargets } from '../../../services/database/renumberTargets';
 import { perNetwork } from '../../../services/network/perNetwork';
-import { indexByHwId, planMoves, planProblem, unmetTargets } from '../utils/planner';
+import { bondsProblem, indexByHwId, planMoves, planProblem, unmetTargets } from '../utils/planner';
 import { journeysOf } from '../utils/planRows';
 import { RenumberError } from './errors';
 import { runSteps } from './runSteps';
@@ -57,7 +58,8 @@ function createRenumbering(network) {
         // A new plan would overwrite the only record of where the earlier one's devices came from.
         if (!settlesUnfinished && unmetTargets(devices, earlier).length > 0)
             throw new RenumberError(EARLIER_UNFINISHED);
-        const problem = planProblem(devices, targets);
+        const { bonds } = bondQueueOf(network).store.getState();
+        const problem = bondsProblem(bonds) ?? planProblem(devices, targets);
         if (problem) throw new RenumberError(problem);
 
         const deviceWith = indexByHwId(devices);

@@ -1,5 +1,6 @@
 // `devices` are all the bonded devices of a network, and `targets` holds { hwId, target }.
 import { LAST_ADDRESS } from '../../../constants/limits';
+import { isUnderWay } from '../../../services/bonding/bonds';
 import { addressProblem, ALL_ADDRESSES, freeAddresses } from '../../../utils/addresses';
 
 export const indexByHwId = (items) => new Map(items.map((item) => [item.hwId, item]));
@@ -21,6 +22,15 @@ function rangeProblem(device, target) {
     }
     const problem = addressProblem(target, []);
     return problem && { title: `${device.name} cannot have that address`, text: `${problem}.` };
+}
+
+// A bond that is under way holds an address that the gateway still lists as free.
+export function bondsProblem(bonds) {
+    if (!bonds.some(isUnderWay)) return null;
+    return {
+        title: 'Devices are still being added',
+        text: 'Their addresses are spoken for, so wait until they have bonded.',
+    };
 }
 
 // Returns why the targets cannot be reached, as { title, text }, or null when they can.
@@ -51,7 +61,7 @@ export function planProblem(devices, targets) {
         if (clash) {
             return {
                 title: clash,
-                text: `It is not in this plan, so ${device.name} cannot move there. Include it, or choose other addresses.`,
+                text: `It is not in this plan, so ${device.name} cannot move there. Include it, move it first or choose other addresses.`,
             };
         }
         claimants.set(target, device);

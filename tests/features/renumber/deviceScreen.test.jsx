@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { launchHomeWith, see, tap, type, wait } from '../../support/screens';
 import { button, goOffline } from './screens';
-import { addressesOn, roomsAt } from './support';
+import { addressesOn, queueBond, roomsAt } from './support';
 
 async function launchRenumberOfRoom2() {
     const world = await launchHomeWith(roomsAt(1, 2, 3));
@@ -71,6 +71,16 @@ test('a used address offers a swap', async () => {
 
     await see('2 devices moved');
     expect(addressesOn(gateway)).toEqual([2, 1, 3]);
+});
+
+test('the address of a device that is being added is refused, with no swap on offer', async () => {
+    const world = await launchRenumberOfRoom2();
+    await act(() => queueBond(world, 9));
+
+    await type('New address', '9');
+
+    expect(screen.getByText('Address 9 is used by Room 9')).toBeVisible();
+    expect(screen.queryByText('Plan a swap')).toBeNull();
 });
 
 test("the gateway's refusal is shown", async () => {

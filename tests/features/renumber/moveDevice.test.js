@@ -2,7 +2,7 @@ import { moveDevice } from '../../../features/renumber/services/moveDevice';
 import { setOutput } from '../../../services/network/outputs';
 import { waitOut } from '../../support/time';
 import { openNetworkWith, readingsOf } from '../../support/world';
-import { addressesOn, roomsAt, thermometer } from './support';
+import { addressesOn, queueBond, roomsAt, thermometer } from './support';
 
 const HALL = { address: 1, name: 'Hall', sensors: [thermometer(20)], outputs: [{ kind: 'switch' }] };
 const move = (network, from, to, options) => moveDevice(network, network.deviceAt(from).id, to, options);
@@ -23,6 +23,16 @@ test('a move onto a used address is not sent', async () => {
     await expect(waitOut(move(network, 2, 1))).rejects.toThrow('Address 1 is used by Hall');
 
     expect(gateway.requestsFor('renumber')).toEqual([]);
+});
+
+test('a move onto the address of a queued bond is not sent', async () => {
+    const world = await openNetworkWith([HALL]);
+    queueBond(world, 8);
+    queueBond(world, 9);
+
+    await expect(waitOut(move(world.network, 1, 9))).rejects.toThrow('Address 9 is used by Room 9');
+
+    expect(world.gateway.requestsFor('renumber')).toEqual([]);
 });
 
 test('a move that the gateway refuses changes nothing', async () => {

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { markSeen } from '../../../services/database/devices';
 import { see, tap, wait } from '../../support/screens';
 import { button, goOffline, launchPlan, seeLabel } from './screens';
-import { addressesOn, roomsAt } from './support';
+import { addressesOn, queueBond, roomsAt } from './support';
 
 jest.mock('expo-keep-awake');
 
@@ -94,7 +94,18 @@ test('a plan cannot be started while the gateway is offline', async () => {
     const { gateway } = await launchSwap();
 
     await goOffline(gateway);
+    await wait(1000);
 
+    expect(button('Renumber 2 devices')).toBeDisabled();
+});
+
+test('the preview says to wait while devices are being added', async () => {
+    const world = await launchSwap();
+
+    await act(() => queueBond(world, 9));
+    await wait(1000);
+
+    expect(screen.getByText('Devices are still being added')).toBeVisible();
     expect(button('Renumber 2 devices')).toBeDisabled();
 });
 

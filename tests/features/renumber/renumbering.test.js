@@ -2,7 +2,7 @@ import { renumberingOf } from '../../../features/renumber/services/renumbering';
 import { putBackDraft, resumeDraft, undoDraft } from '../../../features/renumber/utils/drafts';
 import { passTime, until, waitOut } from '../../support/time';
 import { openNetworkWith, restart } from '../../support/world';
-import { addressesOn, draftOf, roomsAt, runDraft, settleWith } from './support';
+import { addressesOn, draftOf, queueBond, roomsAt, runDraft, settleWith } from './support';
 
 const SWAP = { 1: 2, 2: 1 };
 const runMoves = (network, moves) => runDraft(network, draftOf(network, moves));
@@ -39,6 +39,16 @@ test('a plan is refused if its target was taken a moment before the start', asyn
     await expect(runMoves(network, { 1: 8, 2: 9 })).rejects.toThrow('Address 9 is used by Room 3');
 
     expect(gateway.requestsFor('renumber')).toEqual([]);
+});
+
+test('a plan does not start while a queued bond holds an address', async () => {
+    const world = await openNetworkWith(roomsAt(1));
+    queueBond(world, 8);
+    queueBond(world, 9);
+
+    await expect(runMoves(world.network, { 1: 9 })).rejects.toThrow('Devices are still being added');
+
+    expect(world.gateway.requestsFor('renumber')).toEqual([]);
 });
 
 test('a failed step stops the plan', async () => {

@@ -1,4 +1,5 @@
 import { renumberingOf } from '../../../features/renumber/services/renumbering';
+import { bondQueueOf } from '../../../services/bonding/bondQueue';
 import { until, waitOut } from '../../support/time';
 import { linkState, readingsOf } from '../../support/world';
 
@@ -15,6 +16,13 @@ export function draftOf(network, moves) {
         target,
     }));
     return { title: 'New addresses', targets };
+}
+
+// Queues a bond for a new unit, which takes the gateway 5 s.
+export function queueBond({ gateway, network }, address) {
+    const { hwId, key } = gateway.addUnit({});
+    gateway.faults.set('bond.smart', 'slow', { delayMs: 5000 });
+    bondQueueOf(network).add({ source: 'qr', hwId, key, address, name: `Room ${address}` });
 }
 
 export const runDraft = (network, draft) => waitOut(renumberingOf(network).start(draft));
