@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import ErrorNotice from '../../../components/ErrorNotice';
 import Notice from '../../../components/Notice';
 import OfflineNotice from '../../../components/OfflineNotice';
 import PageHeading from '../../../components/PageHeading';
@@ -8,6 +7,7 @@ import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import useGoBack from '../../../hooks/useGoBack';
 import { useIsConnected } from '../../../hooks/useNetwork';
+import { describeError } from '../../../services/errorMessages';
 import { countOf } from '../../../utils/numbers';
 import useBondedDevices from '../hooks/useBondedDevices';
 import { useOpenPlan, useRenumberingState } from '../hooks/useRenumbering';
@@ -17,6 +17,14 @@ import { arrivalsIn, unmetTargets } from '../utils/planner';
 import { resultRows } from '../utils/planRows';
 import DelayedButton from './DelayedButton';
 import PlanList from './PlanList';
+import ProblemNotice from './ProblemNotice';
+
+// The title of one step's error, such as "Nothing changed", would seem to speak of the whole plan.
+function describeFailure({ error, journeys, activeHwId }) {
+    const { title, text } = describeError(error);
+    const failed = journeys.find(({ hwId }) => hwId === activeHwId);
+    return { title: failed ? `Could not move ${failed.name}` : title, text };
+}
 
 function Finished({ run, devices }) {
     const goBack = useGoBack();
@@ -82,7 +90,7 @@ function CutShort({ run, devices }) {
                 />
                 <OfflineNotice text="Renumbering needs the gateway." />
                 {run.error ? (
-                    <ErrorNotice error={run.error} />
+                    <ProblemNotice problem={describeFailure(run)} />
                 ) : (
                     <Notice
                         icon="pause-circle-outline"

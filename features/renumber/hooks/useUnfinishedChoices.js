@@ -1,7 +1,7 @@
 import { useApp } from '../../../hooks/useApp';
 import { useIsConnected, useNetwork } from '../../../hooks/useNetwork';
 import { putBackDraft, resumeDraft } from '../utils/drafts';
-import { useOpenPlan, useRenumbering } from './useRenumbering';
+import { useOpenPlan, useRenumbering, useRenumberingState } from './useRenumbering';
 
 // The three ways on from an unfinished renumbering, each as the props of a button.
 export default function useUnfinishedChoices(unfinished, { onLeft } = {}) {
@@ -9,12 +9,14 @@ export default function useUnfinishedChoices(unfinished, { onLeft } = {}) {
     const network = useNetwork();
     const renumbering = useRenumbering();
     const openPlan = useOpenPlan();
+    const failedHwId = useRenumberingState(({ run }) => run?.activeHwId);
     const disabled = !useIsConnected();
 
-    const preview = (makeDraft) => () => openPlan(makeDraft(unfinished, network.bondedDevices()));
+    const resume = () => openPlan(resumeDraft(unfinished, network.bondedDevices(), failedHwId));
+    const putBack = () => openPlan(putBackDraft(unfinished, network.bondedDevices()));
     return {
-        resume: { label: 'Resume', disabled, onPress: preview(resumeDraft) },
-        putBack: { label: 'Put back', disabled, onPress: preview(putBackDraft) },
+        resume: { label: 'Resume', disabled, onPress: resume },
+        putBack: { label: 'Put back', disabled, onPress: putBack },
         leaveAsIs: {
             label: 'Leave as is',
             disabled,

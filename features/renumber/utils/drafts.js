@@ -64,8 +64,12 @@ function targetsAt(end, entries, devices) {
         .map((entry) => ({ hwId: entry.hwId, target: entry[end] }));
 }
 
-export function resumeDraft(entries, devices) {
-    return { title: 'Resume', targets: targetsAt('target', entries, devices), settlesUnfinished: true };
+// A device that has just failed goes last, or it would stop the plan again before any other had moved.
+export function resumeDraft(entries, devices, failedHwId) {
+    const others = entries.filter(({ hwId }) => hwId !== failedHwId);
+    const failed = entries.filter(({ hwId }) => hwId === failedHwId);
+    const targets = targetsAt('target', [...others, ...failed], devices);
+    return { title: 'Resume', targets, settlesUnfinished: true };
 }
 
 export function putBackDraft(entries, devices) {

@@ -142,13 +142,34 @@ test('going back while a plan runs asks whether to stop it', async () => {
     expect(await see('Stop renumbering?')).toBeOnTheScreen();
 });
 
-test('a failed step is shown on its row, with the cause', async () => {
+test('a failed step names its device and the cause', async () => {
     const { gateway } = await launchSwap();
     gateway.nodeAt(2).dead = true;
 
     await tap('Renumber 2 devices');
 
-    expect(await see('Device unreachable')).toBeVisible();
+    expect(await see('Could not move Room 2')).toBeVisible();
+    expect(screen.getByText(/^The device did not answer/)).toBeVisible();
+});
+
+test('Resume moves the others before it tries the device that failed', async () => {
+    const { gateway } = await launchPlan(roomsAt(1, 2, 3), { 1: 11, 2: 12, 3: 13 });
+    gateway.nodeAt(1).dead = true;
+    await tap('Renumber 3 devices');
+
+    await tap('Resume');
+    await tap('Renumber 3 devices');
+
+    await see('Stopped');
+    expect(addressesOn(gateway)).toEqual([1, 12, 13]);
+});
+
+test('a failed step is shown on its row', async () => {
+    const { gateway } = await launchSwap();
+    gateway.nodeAt(2).dead = true;
+
+    await tap('Renumber 2 devices');
+
     expect(await seeLabel('Room 2, 2 to 1, Failed, still at 2')).toBeVisible();
 });
 
