@@ -17,6 +17,7 @@ import AddressRow from './AddressRow';
 import GapLine from './GapLine';
 import { listStyles } from './listStyles';
 import NumberFromSheet from './NumberFromSheet';
+import RenumberNotice from './RenumberNotice';
 import SelectionBar from './SelectionBar';
 
 // `listActions` are another feature's buttons, shown at the top of the list.
@@ -99,6 +100,7 @@ export default function AddressesScreen({ listActions }) {
                         <SearchField value={search} onChangeText={setSearch} />
                         {listActions}
                         <OfflineNotice text="Renumbering needs the gateway." />
+                        <RenumberNotice />
                     </View>
                 }
                 ListEmptyComponent={

@@ -70,12 +70,13 @@ export default function PlanRunning() {
     const isStopping = useRenumberingState(({ run }) => run.isStopping);
     const [isAskingToStop, setIsAskingToStop] = useState(false);
 
-    // Without the link no further step is sent, and the wait may be long, so the user is free to go.
-    usePreventRemove(isConnected, () => setIsAskingToStop(true));
+    // Once no further step will be sent the user is free to go, as checking the last one may take long.
+    const canLeave = !isConnected || isStopping;
+    usePreventRemove(!canLeave, () => setIsAskingToStop(true));
 
     return (
         <Screen
-            left={!isConnected && <BackButton />}
+            left={canLeave && <BackButton />}
             scrolls={false}
             footer={
                 <DelayedButton

@@ -142,6 +142,15 @@ test('going back while a plan runs asks whether to stop it', async () => {
     expect(await see('Stop renumbering?')).toBeOnTheScreen();
 });
 
+test('a plan that is stopping can be left while its last step is checked', async () => {
+    await startSlowSwap();
+    await tap('Stop after this step');
+
+    await tap('Back');
+
+    expect(await see('Renumbering is under way')).toBeVisible();
+});
+
 test('a failed step names its device and the cause', async () => {
     const { gateway } = await launchSwap();
     gateway.nodeAt(2).dead = true;

@@ -63,6 +63,15 @@ test('the choices wait while the gateway is offline', async () => {
     expect(button('Resume')).toBeDisabled();
 });
 
+test('Addresses offers the choices before any device is ticked', async () => {
+    const { phone } = await quitDuringSwap();
+    await launch(phone);
+
+    await tap('Addresses');
+
+    expect(await see(TITLE)).toBeVisible();
+});
+
 test('a new plan waits until the unfinished one is settled', async () => {
     const { phone } = await quitDuringSwap();
     await launch(phone);
@@ -70,6 +79,7 @@ test('a new plan waits until the unfinished one is settled', async () => {
     await tap('Select all');
 
     await tap('Close gaps');
+    await wait(1000);
 
     expect(await see(TITLE)).toBeVisible();
     expect(button('Renumber 2 devices')).toBeDisabled();
