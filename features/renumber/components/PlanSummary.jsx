@@ -7,6 +7,7 @@ import useAction from '../../../hooks/useAction';
 import { useIsConnected, useNetwork } from '../../../hooks/useNetwork';
 import { formatAddressRange } from '../../../utils/addresses';
 import { countOf } from '../../../utils/numbers';
+import { checkDevices } from '../services/checkDevices';
 import { arrivalsIn } from '../utils/planner';
 
 function Figure({ value, label }) {
@@ -25,7 +26,9 @@ function Figure({ value, label }) {
 // Auto-read runs only on Home, so a healthy device can seem offline merely for not having been asked.
 function OfflineDevices({ rows }) {
     const isConnected = useIsConnected();
-    const check = useAction(useNetwork().readAll);
+    const network = useNetwork();
+    const hwIds = rows.map((row) => row.hwId);
+    const check = useAction(() => checkDevices(network, hwIds));
     return (
         <Notice
             icon="access-point-off"

@@ -1,6 +1,6 @@
 import { moveDevice } from '../../../features/renumber/services/moveDevice';
 import { setOutput } from '../../../services/network/outputs';
-import { waitOut } from '../../support/time';
+import { passTime, until, waitOut } from '../../support/time';
 import { openNetworkWith, readingsOf } from '../../support/world';
 import { addressesOn, queueBond, roomsAt, thermometer } from './support';
 
@@ -15,6 +15,16 @@ test('a device takes its name, sensors, outputs and readings to its new address'
 
     expect(network.deviceAt(9)).toMatchObject({ name: 'Hall', sensors, outputs });
     expect(await readingsOf(network, sensors[0])).toEqual([20]);
+});
+
+test('a device that seemed offline is online once it has moved', async () => {
+    const { network } = await openNetworkWith([HALL]);
+    await until(() => !network.deviceAt(1).online, { withinMs: 200_000 });
+
+    await waitOut(move(network, 1, 9));
+    await passTime(1000);
+
+    expect(network.deviceAt(9).online).toBe(true);
 });
 
 test('a move onto a used address is not sent', async () => {
