@@ -59,6 +59,7 @@ function AddressForm({ device, devices }) {
     const canMove = isConnected && !addressProblem(address, holders);
 
     const move = useSaveAndGoBack((options) => moveDevice(network, device.id, address, options), {
+        value: address,
         savedText: `${device.name} is now at address ${address}`,
         failedTitle: `Could not renumber ${device.name}`,
     });
@@ -79,7 +80,7 @@ function AddressForm({ device, devices }) {
     const footer = (
         <>
             <ErrorNotice error={move.error} />
-            {canMove && (
+            {canMove && !move.error && (
                 <ThemedText type="note" color="inkSoft" centered>
                     {device.name} moves from {device.address} to {address}
                 </ThemedText>

@@ -29,18 +29,21 @@ function SensorOrderForm({ device }) {
     const [sensorIds, setSensorIds] = useState([]);
 
     // Until the user moves a row, and if the device gains or loses a sensor, the order is the device's own.
-    const rows =
-        assignIndexes(device.sensors, sensorIds) ??
-        device.sensors.map((sensor) => ({ sensor, newIndex: sensor.index }));
+    const chosenRows = assignIndexes(device.sensors, sensorIds);
+    const rows = chosenRows ?? device.sensors.map((sensor) => ({ sensor, newIndex: sensor.index }));
     const changedCount = rows.filter(changesIndex).length;
 
     const save = useSaveAndGoBack((options) => reorderSensors(network, device.id, sensorIds, options), {
+        value: sensorIds,
         savedText: 'Sensors renumbered',
         failedTitle: `Check the sensor order of ${device.name}`,
     });
     // Two probes that read alike can be told apart by warming one and reading again.
     const read = useAction(() => network.readDevice(device.id));
-    const error = save.error ?? read.error;
+    // A save that could not be confirmed may turn out to have worked.
+    const isInChosenOrder = chosenRows !== null && changedCount === 0;
+    const saveError = isInChosenOrder ? null : save.error;
+    const error = saveError ?? read.error;
     const isLocked = !isConnected || save.busy;
 
     const readButton = (
@@ -107,7 +110,7 @@ function SensorOrderForm({ device }) {
             <DiscardGuard
                 hasChanges={changedCount > 0 && !save.busy}
                 title="Discard the new order?"
-                text="It has not been saved to the device."
+                text={saveError ? 'The device has not confirmed it.' : 'It has not been saved to the device.'}
             />
         </Screen>
     );

@@ -9,7 +9,7 @@ const SENSORS_DIFFER = {
 };
 const UNCONFIRMED = {
     title: 'The new order is not confirmed',
-    text: 'It was sent, but the device has not listed its sensors since. No reading is stored until it does.',
+    text: 'It was sent, but the device has not listed its sensors since. Read the device to see their order.',
 };
 
 function send(gateway, device, sensorIds) {

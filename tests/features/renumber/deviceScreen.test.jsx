@@ -93,6 +93,18 @@ test("the gateway's refusal is shown", async () => {
     expect(await see('Device unreachable')).toBeVisible();
 });
 
+test('a refusal goes once another address is chosen', async () => {
+    const { gateway } = await launchRenumberOfRoom2();
+    gateway.faults.set('renumber', 'refuse', { code: 'address_in_use' });
+    await type('New address', '9');
+    await tap('Renumber');
+    await see('Address in use');
+
+    await tap('Address 10, free');
+
+    expect(screen.queryByText('Address in use')).toBeNull();
+});
+
 test('a move whose outcome is unknown says that it is checking', async () => {
     const { gateway } = await launchRenumberOfRoom2();
     gateway.faults.set('renumber', 'dropAfter');

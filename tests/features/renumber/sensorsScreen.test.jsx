@@ -122,3 +122,16 @@ test('an order that is not confirmed after the user has left is explained in a t
 
     expect(await see(/has not listed its sensors since/)).toBeOnTheScreen();
 });
+
+test('an order stops being called unconfirmed once the device lists it', async () => {
+    const { gateway } = await launchSensors();
+    gateway.faults.set('sensor.enumerate', 'refuse', { times: 1 });
+    await move(20, 'moveUp');
+    await tap('Save');
+    await see('The new order is not confirmed');
+
+    await tap('Read');
+
+    await seeLabel('Temperature, 20.0 °C, index 0');
+    expect(screen.queryByText('The new order is not confirmed')).toBeNull();
+});
