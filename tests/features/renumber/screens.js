@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { setRenumberDraft } from '../../../services/network/renumberDraft';
 import { eventually, launchHomeWith, see } from '../../support/screens';
-import { draftOf } from './support';
+import { draftOf, roomsAt } from './support';
 
 export const button = (name) => screen.getByRole('button', { name });
 export const seeLabel = (label, options) => eventually(() => screen.getByLabelText(label), options);
@@ -19,3 +19,5 @@ export async function launchPlan(nodes, moves) {
     await act(() => router.navigate('/plan'));
     return world;
 }
+
+export const launchSwap = () => launchPlan(roomsAt(1, 2), { 1: 2, 2: 1 });

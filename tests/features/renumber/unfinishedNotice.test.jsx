@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { launch, see, tap, wait } from '../../support/screens';
-import { button, launchPlan } from './screens';
-import { addressesOn, roomsAt } from './support';
+import { button, launchSwap } from './screens';
+import { addressesOn } from './support';
 
 const TITLE = 'Renumbering is unfinished';
 
 // A swap that fails after `stepsMade` of its three steps. The app is then closed.
 async function quitDuringSwap({ stepsMade = 1 } = {}) {
-    const world = await launchPlan(roomsAt(1, 2), { 1: 2, 2: 1 });
+    const world = await launchSwap();
     world.gateway.faults.set('renumber', 'refuse', { after: stepsMade, times: 1 });
     await tap('Renumber 2 devices');
     await see('Stopped');
@@ -86,7 +86,7 @@ test('a new plan waits until the unfinished one is settled', async () => {
 });
 
 test('a plan that loses its gateway can be left, and Home offers the choices when it is back', async () => {
-    const { gateway } = await launchPlan(roomsAt(1, 2), { 1: 2, 2: 1 });
+    const { gateway } = await launchSwap();
     gateway.faults.set('renumber', 'loseReply');
     await tap('Renumber 2 devices');
     await wait(1000);
