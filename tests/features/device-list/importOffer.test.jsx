@@ -26,6 +26,27 @@ test.each([
     expect(offer()).toBeNull();
 });
 
+test('a network that began empty on this phone gets no offer', async () => {
+    const { gateway } = await launchHomeWith([]);
+
+    gateway.addUnit(UNNAMED);
+    await see('1 online');
+    await wait(1000);
+
+    expect(offer()).toBeNull();
+});
+
+test('the offer waits until the devices have been read', async () => {
+    const { gateway } = await launchHomeWith([UNNAMED]);
+    gateway.faults.set('sensor.enumerate', 'slow', { delayMs: 2000 });
+
+    gateway.addUnit({ address: 2 });
+    await see('Reading devices 1 of 2');
+
+    expect(offer()).toBeNull();
+    expect(await see('Import device list')).toBeOnTheScreen();
+});
+
 test('a dismissed offer stays away after a restart', async () => {
     const { phone, quit } = await launchHomeWith([UNNAMED]);
     await tap('Dismiss import offer');
