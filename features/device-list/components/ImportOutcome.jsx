@@ -9,9 +9,10 @@ import RowList from './RowList';
 // A misspelt heading also ends here, as its column is taken for an extra one.
 const NOTHING_DIFFERS =
     'The columns headed Name or Address already match this network. No others are imported.';
+const NONE_IS_HERE = 'None of these devices is in this network. Is the list from another one?';
 
 // Shown when the list has nothing left to change.
-export default function ImportOutcome({ renamedCount, skipped, footer }) {
+export default function ImportOutcome({ renamedCount, skipped, matchesNone, footer }) {
     const title = renamedCount > 0 ? `${countOf(renamedCount, 'device')} renamed` : 'Nothing to change';
 
     if (skipped.length === 0) {
@@ -31,7 +32,7 @@ export default function ImportOutcome({ renamedCount, skipped, footer }) {
                 <Outcome
                     picture={<Halo icon="information-outline" tone="accent" />}
                     title={title}
-                    text="Hopwise skipped what is listed below."
+                    text={matchesNone ? NONE_IS_HERE : 'Hopwise skipped what is listed below.'}
                 />
             </RowList>
         </Screen>

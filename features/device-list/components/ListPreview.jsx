@@ -53,8 +53,17 @@ export default function ListPreview({ entries, chooseButton }) {
     if (nameClashes.length > 0)
         return <ListProblems problems={[...nameClashes, ...addressClashes]} chooseButton={chooseButton} />;
     // The store has the new names a moment before `renamedCount` does.
-    if (renames.length === 0 && moves.length === 0 && !renaming.busy)
-        return <ImportOutcome renamedCount={renamedCount} skipped={skipped} footer={footer} />;
+    if (renames.length === 0 && moves.length === 0 && !renaming.busy) {
+        const matchesNone = !devices.some((device) => entries.some(({ hwId }) => hwId === device.hwId));
+        return (
+            <ImportOutcome
+                renamedCount={renamedCount}
+                skipped={skipped}
+                matchesNone={matchesNone}
+                footer={footer}
+            />
+        );
+    }
 
     return (
         <Screen scrolls={false} footer={footer}>

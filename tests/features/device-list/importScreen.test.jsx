@@ -65,6 +65,12 @@ test('a list that matches the network says that there is nothing to change', asy
     expect(await see('Nothing to change')).toBeOnTheScreen();
 });
 
+test("another network's list is not taken for one that already matches", async () => {
+    await importRows('FFFFFFFF,1,Hall');
+
+    expect(await see(/^None of these devices is in this network/)).toBeOnTheScreen();
+});
+
 test('a list neither bonds the IDs it adds nor unbonds those it leaves out', async () => {
     const { gateway } = await importRows('0000000A,1,Lobby', 'FFFFFFFF,3,Roof');
 
