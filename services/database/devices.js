@@ -56,31 +56,32 @@ async function runOnDevices(sql, statement, ids) {
 
 // SQLite checks a unique index row by row, so two devices can trade addresses only by way of NULL.
 export async function setAddresses(sql, moves) {
-    const ids = await runOnDevices(
-        sql,
-        'UPDATE devices SET address = NULL',
-        moves.map((move) => move.id),
+    if (moves.length === 0) return [];
+
+    const ids = moves.map(({ id }) => id);
+    const rows = moves.map(({ id, address }) => [id, address]);
+    await runOnDevices(sql, 'UPDATE devices SET address = NULL', ids);
+    await sql.run(
+        `WITH moved (id, address) AS (VALUES ${rowPlaceholders(rows)})
+         UPDATE devices SET address = moved.address FROM moved WHERE devices.id = moved.id`,
+        rows.flat(),
     );
-    for (const { id, address } of moves) {
-        await sql.run('UPDATE devices SET address = ? WHERE id = ?', [address, id]);
-    }
     return ids;
 }
 
 // Names go by way of NULL too.
 export async function setNames(sql, renames) {
-    const ids = await runOnDevices(
-        sql,
-        'UPDATE devices SET nameKey = NULL',
-        renames.map((rename) => rename.id),
+    if (renames.length === 0) return [];
+
+    const ids = renames.map(({ id }) => id);
+    const rows = renames.map(({ id, name }) => [id, cleanName(name), nameKey(name)]);
+    await runOnDevices(sql, 'UPDATE devices SET nameKey = NULL', ids);
+    await sql.run(
+        `WITH renamed (id, name, nameKey) AS (VALUES ${rowPlaceholders(rows)})
+         UPDATE devices SET name = renamed.name, nameKey = renamed.nameKey
+         FROM renamed WHERE devices.id = renamed.id`,
+        rows.flat(),
     );
-    for (const { id, name } of renames) {
-        await sql.run('UPDATE devices SET name = ?, nameKey = ? WHERE id = ?', [
-            cleanName(name),
-            nameKey(name),
-            id,
-        ]);
-    }
     return ids;
 }
 
