@@ -1,4 +1,5 @@
-import { useController } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
 import Fill from '../../../components/Fill';
@@ -9,10 +10,20 @@ import { spacing } from '../../../constants/theme';
 import NumberSetting from './NumberSetting';
 import Section from './Section';
 
-export default function SettingsFields({ control, editable, isRadioFree }) {
+export default function SettingsFields({ control, trigger, editable, isRadioFree }) {
     const { field: logging } = useController({ control, name: 'loggingOn' });
+    const { dirtyFields } = useFormState({ control });
+    const interval = useWatch({ control, name: 'intervalSec' });
+
+    // Whether the timeout is long enough depends on the interval.
+    useEffect(() => {
+        trigger('onlineTimeoutSec');
+    }, [interval, trigger]);
+
+    // A radio value that has been typed stays open, or it could be neither saved nor taken back.
+    const isRadioOpen = isRadioFree || Boolean(dirtyFields.rfChannel || dirtyFields.txPower);
+    const radioSetting = { control, editable: editable && isRadioOpen, style: styles.half };
     const phoneSetting = { control, editable };
-    const radioSetting = { control, editable: editable && isRadioFree, style: styles.half };
 
     return (
         <>

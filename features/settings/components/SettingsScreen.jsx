@@ -38,7 +38,7 @@ export default function SettingsScreen() {
     const [outcome, setOutcome] = useState(null);
 
     // A field that the user has not touched follows the record, which another phone can change.
-    const { control, formState, handleSubmit, reset } = useForm({
+    const { control, formState, handleSubmit, reset, trigger } = useForm({
         values: toForm(record),
         resetOptions: { keepDirtyValues: true },
         mode: 'onTouched',
@@ -51,7 +51,8 @@ export default function SettingsScreen() {
         const { missed } = await saveSettings(network, changes, { onChecking });
         reset(toForm(network.store.getState().record), { keepDirtyValues: false });
         setOutcome({ missed, formerChannel: 'rfChannel' in changes ? record.rfChannel : null });
-        haptics.success();
+        if (missed?.length === 0) haptics.success();
+        else haptics.warning();
     }, 'Network settings were not saved');
 
     function submit(form) {
@@ -79,7 +80,12 @@ export default function SettingsScreen() {
             <PageHeading title="Network Settings" />
             <OfflineNotice text="The radio, discovery and clearing need the gateway." />
             <EditNetworkRow record={record} />
-            <SettingsFields control={control} editable={!save.busy} isRadioFree={isRadioFree} />
+            <SettingsFields
+                control={control}
+                trigger={trigger}
+                editable={!save.busy}
+                isRadioFree={isRadioFree}
+            />
             <Section title="Maintenance">
                 <Discovery disabled={!isConnected || save.busy} onStart={() => setOutcome(null)} />
                 <ClearNetwork disabled={!isRadioFree || save.busy} />

@@ -37,6 +37,17 @@ test('an online timeout shorter than the interval is refused, with the reason', 
     expect(record()).toMatchObject({ intervalSec: 60, onlineTimeoutSec: null });
 });
 
+test('shortening the interval takes back the complaint about the timeout', async () => {
+    await openSettings();
+    await type(INTERVAL, '600');
+    await save(TIMEOUT, '180');
+    await see(/longer than the 600 s interval/);
+
+    await type(INTERVAL, '30');
+
+    expect(screen.queryByText(/longer than the/)).toBeNull();
+});
+
 test('logging can be switched off', async () => {
     const { record } = await openSettings();
 
@@ -108,6 +119,16 @@ test('whatever needs the gateway is off while it is offline', async () => {
     }
 });
 
+test('a channel that was typed before the gateway went offline can be taken back', async () => {
+    const { gateway } = await openSettings();
+    await type('RF channel', '11');
+
+    gateway.stop();
+    await wait(500);
+
+    expect(screen.getByLabelText('RF channel')).toBeEnabled();
+});
+
 test('a discovery still shows as running after a visit to Home', async () => {
     const { gateway } = await openSettings();
     gateway.faults.set('network.discover', 'slow');
@@ -125,6 +146,16 @@ test('a discovery says how many devices it reached', async () => {
     await tap('Run discovery');
 
     expect(await see('Reached 1 of 2 devices')).toBeOnTheScreen();
+});
+
+test("a discovery's result follows a device that is renumbered afterwards", async () => {
+    const { gateway } = await openSettings();
+    await tap('Run discovery');
+    await tap('Details');
+
+    gateway.moveNode(2, 99);
+
+    expect(await eventually(() => screen.getByLabelText('Address 99'))).toBeOnTheScreen();
 });
 
 test('agreeing only once does not clear the network', async () => {
