@@ -11,7 +11,7 @@ export default function EmptyLog({ isFiltered, onShowAll }) {
         <EmptyState
             picture={<Halo icon="script-text-outline" tone="accent" />}
             title="The log is empty"
-            text="Read a sensor or switch an output, and its messages appear here."
+            text="With logging on, read a sensor or switch an output, and its messages appear here."
         />
     );
 }

@@ -8,11 +8,11 @@ const HEADINGS = ['Time', 'Direction', 'Address', 'Device ID', 'Command', 'Resul
 
 // Control characters, line separators, and the marks that reverse the direction of text.
 const UNSAFE_CHARACTERS = /[\u0000-\u001f\u007f-\u009f\u2028-\u202e\u2066-\u2069]/g;
-const escape = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+const spellOut = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
 // A gateway's text must not be able to start a line or a column of its own.
 function toLine(fields) {
-    return `${fields.map((field) => String(field ?? '').replace(UNSAFE_CHARACTERS, escape)).join('\t')}\n`;
+    return `${fields.map((field) => String(field ?? '').replace(UNSAFE_CHARACTERS, spellOut)).join('\t')}\n`;
 }
 
 function entryLine({ at, direction, address, hwId, command, status, length, payloadHex, json }) {

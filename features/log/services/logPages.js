@@ -37,7 +37,9 @@ export function createLogPages(network, filter) {
         const found = await network.database.read((sql) =>
             listLogEntriesAfter(sql, network.id, { filter, afterId: lastIdAtReload, limit: 1 }),
         );
-        return { hasNewer: found.length > 0 };
+        const hasNewer = found.length > 0;
+        // An empty list has nothing to hold still, and would go on saying that the log is empty.
+        return hasNewer && store.getState().entries?.length === 0 ? newest() : { hasNewer };
     }
 
     return {

@@ -34,3 +34,12 @@ test('a new entry that the filter hides is not news', async () => {
 
     expect(store.getState().hasNewer).toBe(false);
 });
+
+test('an empty log shows its first entry without being asked', async () => {
+    const { network, store, lookForNewer } = await pagesOf([]);
+
+    await storeLogEntries(network, numberedEntries(1));
+    await lookForNewer();
+
+    expect(store.getState()).toMatchObject({ entries: numberedEntries(1), hasNewer: false });
+});
