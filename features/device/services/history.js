@@ -3,6 +3,8 @@ import { listChartReadings } from '../../../services/database/readings';
 
 // A phone's chart is too narrow to show anything finer.
 const BUCKET_MS = 10 * 60_000;
+// A device that has just been read by hand sits out a round.
+const MOST_INTERVALS_BETWEEN_READS = 1.5;
 
 const gapAt = (readAt) => ({ readAt, value: null });
 
@@ -12,8 +14,9 @@ export async function loadHistory(sql, sensorKey, { now, intervalSec }) {
     const day = { since: now - millisecondsInDay, until: now };
     const readings = await listChartReadings(sql, sensorKey, { ...day, bucketMs: BUCKET_MS });
 
-    // Points of neighbouring buckets can be two buckets apart with nothing missed between them.
-    const longestStepMs = 2 * Math.max(BUCKET_MS, intervalSec * 1000);
+    // Thinning can drop a bucket's worth of readings on each side of a step. That much also covers the
+    // slowest round of a full network, so an interval that is stretched needs no allowance of its own.
+    const longestStepMs = 2 * BUCKET_MS + MOST_INTERVALS_BETWEEN_READS * intervalSec * 1000;
     const line = readings.flatMap((reading, position) => {
         const isAfterGap = position > 0 && reading.readAt - readings[position - 1].readAt > longestStepMs;
         return isAfterGap ? [gapAt(reading.readAt - 1), reading] : [reading];

@@ -29,6 +29,21 @@ test('hourly readings are joined when the interval is an hour', async () => {
     expect(lineOf(await pointsOf([20, 21], { everyMs: HOUR_MS, intervalSec: 3600 }))).toEqual([20, 21]);
 });
 
+test.each([80, 143, 590, 239 * 5])(
+    'a 10 s interval that is stretched to %i s opens no gap',
+    async (roundSec) => {
+        const points = await pointsOf(Array(60).fill(20), { everyMs: roundSec * 1000, intervalSec: 10 });
+
+        expect(lineOf(points)).not.toContain(null);
+    },
+);
+
+test('one hourly reading that was missed is a gap', async () => {
+    const points = await pointsOf([20, 21], { everyMs: 2 * HOUR_MS, intervalSec: 3600 });
+
+    expect(lineOf(points)).toEqual([20, null, 21]);
+});
+
 test('thinning steady readings opens no gap', async () => {
     const values = Array.from({ length: 8000 }, (_, position) => Math.round(Math.sin(position / 40)));
 
