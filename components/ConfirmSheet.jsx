@@ -10,7 +10,7 @@ import ThemedText from './ThemedText';
 //
 //   error        why the last try failed
 //   isChecking   the change was sent, and the gateway is being asked what became of it
-//   alternative  the props of a second destructive button
+//   alternative  the props of a second destructive button; it comes above, clear of a repeated tap
 //   cancelFirst  for a second question, so that a double tap cannot answer both
 export default function ConfirmSheet({
     title,
@@ -35,6 +35,7 @@ export default function ConfirmSheet({
     const cancel = <PillButton kind="quiet" label={cancelLabel} disabled={busy} onPress={() => onClose()} />;
     const buttons = (
         <>
+            {alternative && <PillButton kind="destructive" compact disabled={disabled} {...alternative} />}
             {cancelFirst && cancel}
             <PillButton
                 kind="destructive"
@@ -43,9 +44,6 @@ export default function ConfirmSheet({
                 disabled={disabled}
                 onPress={() => onConfirm()}
             />
-            {alternative && !busy && (
-                <PillButton kind="destructive" compact disabled={disabled} {...alternative} />
-            )}
             {!cancelFirst && cancel}
         </>
     );

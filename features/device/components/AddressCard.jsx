@@ -16,7 +16,7 @@ import { formatAge } from '../../../utils/times';
 
 function Figure({ icon, label, value }) {
     return (
-        <Row accessible gap={spacing.sm} style={styles.figure}>
+        <Row accessible gap={spacing.sm} style={styles.wide}>
             <Icon name={icon} size={16} color="inkMuted" />
             <View>
                 <ThemedText type="caption" color="inkMuted">
@@ -53,7 +53,7 @@ export default function AddressCard({ device, disabled }) {
                     icon="pound"
                     label="Renumber"
                     disabled={disabled}
-                    style={styles.figure}
+                    style={styles.wide}
                     onPress={() => router.navigate(`/device/${device.id}/renumber`)}
                 />
             </Row>
@@ -74,5 +74,5 @@ export default function AddressCard({ device, disabled }) {
 
 const styles = StyleSheet.create({
     address: { flexGrow: 100, flexBasis: 100 },
-    figure: { flexGrow: 1 },
+    wide: { flexGrow: 1 },
 });

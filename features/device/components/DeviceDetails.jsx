@@ -51,9 +51,9 @@ export default function DeviceDetails({ device, onUnbond, onForget }) {
                         <SensorCard device={device} sensor={item} disabled={disabled} />
                     </View>
                 )}
-                initialNumToRender={3}
-                maxToRenderPerBatch={2}
-                windowSize={5}
+                initialNumToRender={2}
+                maxToRenderPerBatch={1}
+                windowSize={3}
                 ListHeaderComponent={top}
                 ListFooterComponent={bottom}
                 contentContainerStyle={styles.content}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
@@ -31,7 +32,7 @@ function describe(values, quantity, unit) {
 }
 
 // `history` comes from `loadHistory`, and has at least one value.
-export default function HistoryChart({ history, quantity, unit, width }) {
+function HistoryChart({ history, quantity, unit, width }) {
     const { points } = history;
     const readings = points.filter((point) => point.value !== null);
     const values = readings.map((reading) => reading.value);
@@ -68,6 +69,8 @@ export default function HistoryChart({ history, quantity, unit, width }) {
         </View>
     );
 }
+
+export default memo(HistoryChart);
 
 const styles = StyleSheet.create({
     chart: { height: CHART_HEIGHT },

@@ -6,7 +6,7 @@ import SensorValue from '../../../components/SensorValue';
 import ThemedText from '../../../components/ThemedText';
 import useNow from '../../../hooks/useNow';
 import { describeQuantity } from '../../../utils/readings';
-import { formatAsOf } from '../../../utils/times';
+import { formatAge, formatAsOf } from '../../../utils/times';
 import useRead from '../hooks/useRead';
 
 export default function SensorRow({ device, sensor, disabled }) {
@@ -14,6 +14,7 @@ export default function SensorRow({ device, sensor, disabled }) {
     const read = useRead(device, sensor.id);
     const now = useNow();
     const isCached = disabled || !device.online;
+    const formatTime = isCached ? formatAsOf : formatAge;
 
     return (
         <Row>
@@ -23,11 +24,10 @@ export default function SensorRow({ device, sensor, disabled }) {
                     {label}
                 </ThemedText>
                 <SensorValue sensor={sensor} cached={isCached} />
-                {isCached && (
-                    <ThemedText type="note" color="inkMuted">
-                        {formatAsOf(sensor.lastReadAt, now)}
-                    </ThemedText>
-                )}
+                {/* A device stays online by announcing itself, however old its values are. */}
+                <ThemedText type="note" color="inkMuted">
+                    {formatTime(sensor.lastReadAt, now)}
+                </ThemedText>
             </Fill>
             <PillButton
                 kind="quiet"

@@ -5,11 +5,8 @@ import { useAdapters } from '../../../hooks/useApp';
 import useAnnouncement from '../../../hooks/useAnnouncement';
 import useChange from '../../../hooks/useChange';
 import { useIsConnected, useNetwork } from '../../../hooks/useNetwork';
-import { unbondDevice } from '../../../services/network/unbond';
+import { meansUnreachable, unbondDevice } from '../../../services/network/unbond';
 import DeviceIdentity from './DeviceIdentity';
-
-// Some gateways say that a device did not answer, and others just say nothing.
-const meansUnreachable = (error) => error?.code === 'node_unreachable' || error?.kind === 'notCarriedOut';
 
 export default function UnbondSheet({ device, onClose }) {
     const { haptics } = useAdapters();

@@ -31,7 +31,7 @@ test('a sensor that has never measured says so in place of its chart', async () 
 test('a device with 32 sensors opens with only its first charts drawn', async () => {
     await openHall({ sensors: Array(32).fill({ quantity: 'temperature' }) });
 
-    expect(screen.getAllByLabelText(/in the last 24 h/)).toHaveLength(3);
+    expect(screen.getAllByLabelText(/in the last 24 h/)).toHaveLength(2);
 });
 
 test('a device that has never answered can be read from its screen', async () => {
@@ -71,6 +71,25 @@ test('an unreachable device can be removed from the coordinator only', async () 
     expect(gateway.mesh.nodes()).toEqual([]);
 });
 
+test('a gateway that says nothing about an unbond also leads to removal from the coordinator', async () => {
+    const { gateway } = await openHall();
+    gateway.faults.set('unbond', 'silent');
+
+    await confirmUnbond();
+
+    expect(await see('Remove locally and from coordinator only')).toBeOnTheScreen();
+});
+
+test('an unbond that went down with the link does not blame the device', async () => {
+    const { gateway } = await openHall();
+    gateway.faults.set('unbond', 'drop');
+
+    await confirmUnbond();
+
+    await see('Nothing changed');
+    expect(screen.queryByText('Remove locally and from coordinator only')).toBeNull();
+});
+
 test('an unbond whose outcome is unknown says that it is checking', async () => {
     const { gateway } = await openHall();
     gateway.faults.set('unbond', 'dropAfter');
@@ -99,6 +118,17 @@ test('nothing can be changed while the gateway is offline', async () => {
     for (const name of ['Rename', 'Renumber', 'Read', 'Replace device', 'Unbond device']) {
         expect(screen.getByRole('button', { name })).toBeDisabled();
     }
+});
+
+test('an old value shows its age even though the device is online', async () => {
+    const { gateway } = await openHall();
+
+    jest.setSystemTime(Date.now() + 3 * 3_600_000);
+    gateway.announce(5);
+    await wait(16_000);
+
+    expect(screen.getByText('Online')).toBeOnTheScreen();
+    expect(screen.getByText('3 h ago')).toBeOnTheScreen();
 });
 
 test('a cached value says when it was read', async () => {
