@@ -3,7 +3,10 @@ import { indexByHwId } from './planner';
 
 const NOT_BONDED = { status: 'failed', text: 'Not bonded' };
 
-// In the order of the new addresses, which is how a user checks a plan. `via` is where a device is parked.
+const stays = ({ from, to }) => from === to;
+
+// In the order of the new addresses, which is how a user checks a plan. Devices that stay come last.
+// `via` is the spare address where a device is parked on its way.
 export function journeysOf(devices, targets, steps) {
     const deviceWith = indexByHwId(devices);
     const parkingOf = indexByHwId(steps.filter((step) => step.parks));
@@ -14,7 +17,8 @@ export function journeysOf(devices, targets, steps) {
         via: parkingOf.get(hwId)?.to ?? null,
         to: target,
     }));
-    return journeys.sort((first, second) => first.to - second.to);
+    journeys.sort((first, second) => first.to - second.to);
+    return [...journeys.filter((journey) => !stays(journey)), ...journeys.filter(stays)];
 }
 
 function prospectOf({ via, to }, device) {

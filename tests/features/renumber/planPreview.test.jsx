@@ -4,6 +4,8 @@ import { see, tap, wait } from '../../support/screens';
 import { button, goOffline, launchPlan, launchSwap, seeLabel } from './screens';
 import { queueBond, roomsAt } from './support';
 
+const listedNames = () => screen.getAllByText(/^Room \d$/).flatMap((name) => name.children);
+
 async function launchSwapWithRoom2Unheard() {
     const { network } = await launchSwap();
     await act(() => network.saveDevices((sql) => markSeen(sql, [{ id: network.deviceAt(2).id, seenAt: 1 }])));
@@ -30,11 +32,13 @@ test('the second half of a double tap does not start a plan unseen', async () =>
 test('the preview lists the devices in the order of their new addresses', async () => {
     await launchPlan(roomsAt(1, 2, 3), { 1: 2, 2: 3, 3: 1 });
 
-    expect(screen.getAllByLabelText(/^Room \d, \d to/)).toEqual([
-        screen.getByLabelText(/^Room 3, 3 to 1/),
-        screen.getByLabelText(/^Room 1, 1 to 2/),
-        screen.getByLabelText(/^Room 2, 2 to 3/),
-    ]);
+    expect(listedNames()).toEqual(['Room 3', 'Room 1', 'Room 2']);
+});
+
+test('the preview lists a device that stays after those that move', async () => {
+    await launchPlan(roomsAt(1, 2), { 1: 1, 2: 9 });
+
+    expect(listedNames()).toEqual(['Room 2', 'Room 1']);
 });
 
 test('the preview points out a device that is offline', async () => {
