@@ -8,7 +8,7 @@ import PillButton from '../../../components/PillButton';
 import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
 import { searchDevices } from '../../../utils/devices';
-import useBondedDevices from '../hooks/useBondedDevices';
+import useListedDevices from '../hooks/useListedDevices';
 import { useOpenPlan } from '../hooks/useRenumbering';
 import useSelection from '../hooks/useSelection';
 import { deviceLine, linesWithGaps } from '../utils/addressLines';
@@ -22,7 +22,7 @@ import SelectionBar from './SelectionBar';
 
 // `listActions` are another feature's buttons, shown at the top of the list.
 export default function AddressesScreen({ listActions }) {
-    const devices = useBondedDevices();
+    const devices = useListedDevices();
     const openPlan = useOpenPlan();
     const { selected, toggle, add, clear } = useSelection(devices);
     const [search, setSearch] = useState('');

@@ -68,7 +68,8 @@ function createRenumbering(network) {
         const entries = targets.map(({ hwId, target }) => ({ hwId, origin: originOf(hwId), target }));
         await saveUnfinished(entries);
         const steps = planMoves(devices, targets);
-        return { targets: entries, steps, journeys: journeysOf(devices, targets, steps) };
+        const journeys = journeysOf(devices, targets, steps);
+        return { targets: entries, steps, journeys, devicesAtStart: devices };
     }
 
     async function carryOut(draft) {
