@@ -1,11 +1,16 @@
 import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 import { cleanName } from '../../utils/names';
-import { deletePendingBond, listPendingBonds } from '../database/pendingBonds';
+import {
+    deletePendingBond,
+    listPendingBonds,
+    markDismissed,
+    savePendingBond,
+} from '../database/pendingBonds';
 import { GatewayError } from '../gateway/errors';
 import { perNetwork } from '../network/perNetwork';
 import { selectIsConnected } from '../network/store';
-import { hasFailed, isUnderWay, isWaiting, suggestNext } from './bonds';
+import { asListed, hasFailed, isUnderWay, isWaiting, suggestNext } from './bonds';
 import { followBond, runBond } from './runBond';
 import { bondedDeviceWithId } from './sendBond';
 import { fulfilPendingBond } from './storedNames';
@@ -20,9 +25,17 @@ function createBondQueue(network) {
     const bonds = () => store.getState().bonds;
     const find = (id) => bonds().find((bond) => bond.id === id);
     const append = (bond) => store.setState({ bonds: [...bonds(), { sentAt: null, error: null, ...bond }] });
-    const discard = (isUnwanted) => store.setState({ bonds: bonds().filter((bond) => !isUnwanted(bond)) });
     const update = (id, fields) =>
         store.setState({ bonds: bonds().map((bond) => (bond.id === id ? { ...bond, ...fields } : bond)) });
+
+    const save = (write) => network.database.write(write).catch(network.reportError);
+
+    // A failed bond stays stored, so that its device still gets the name if it joins late.
+    function discard(isUnwanted) {
+        const failures = bonds().filter(isUnwanted).filter(hasFailed);
+        store.setState({ bonds: bonds().filter((bond) => !isUnwanted(bond)) });
+        for (const { id } of failures) save((sql) => markDismissed(sql, id));
+    }
 
     function takeKey(id) {
         const key = keys.get(id);
@@ -38,6 +51,10 @@ function createBondQueue(network) {
             update: (fields) => update(id, fields),
         });
         keys.delete(id);
+
+        // The device that answered its button may be one whose label was tried before.
+        const hwId = find(id)?.hwId;
+        if (hwId) discard((bond) => bond.hwId === hwId && bond.id !== id && !isUnderWay(bond));
     }
 
     // Returns the bond's id. A manual bond has no `hwId` or `key`.
@@ -49,25 +66,32 @@ function createBondQueue(network) {
         if (bondedDeviceWithId(network, hwId)) throw new GatewayError('refused', { code: 'already_bonded' });
 
         const id = network.newId();
+        const bond = { id, source, hwId, address, name: cleanName(name), replacesId, state: 'waiting' };
         keys.set(id, key);
         discard(isSameDevice);
-        append({ id, source, hwId, address, name: cleanName(name), replacesId, state: 'waiting' });
+        append(bond);
+        // If the app is closed before its turn, the user must still learn which label to scan again.
+        if (hwId) save((sql) => savePendingBond(sql, network.id, bond, { inFlight: false }));
         network.withoutBackgroundReads(() => turns.add(() => takeTurn(id)));
         return id;
     }
 
     // Takes out a bond that is waiting or has failed.
     function remove(id) {
-        if (!['waiting', 'failed'].includes(find(id)?.state)) return;
+        const state = find(id)?.state;
+        if (!['waiting', 'failed'].includes(state)) return;
         keys.delete(id);
         discard((bond) => bond.id === id);
+        if (state === 'waiting') save((sql) => deletePendingBond(sql, id));
     }
 
     // The user's two answers to an unconfirmed bond.
     async function confirm(id) {
         const pending = { ...find(id), networkId: network.id };
         await network.saveDevices((sql) => fulfilPendingBond(sql, pending));
-        update(id, { state: 'bonded' });
+        const device = bondedDeviceWithId(network, pending.hwId);
+        if (device) update(id, { state: 'bonded', ...asListed(device) });
+        else update(id, { state: 'failed', error: new GatewayError('notCarriedOut') });
     }
 
     async function disown(id) {
@@ -89,13 +113,13 @@ function createBondQueue(network) {
     function noteLateArrivals() {
         for (const { id, hwId } of bonds().filter(hasFailed)) {
             const device = bondedDeviceWithId(network, hwId);
-            if (device) update(id, { state: 'bonded', address: device.address, error: null });
+            if (device) update(id, { state: 'bonded', ...asListed(device) });
         }
     }
 
     async function resumeStoredBonds() {
         const stored = await network.database.read((sql) => listPendingBonds(sql, network.id));
-        for (const bond of stored.filter(({ lapsed }) => !lapsed)) {
+        for (const bond of stored.filter(({ dismissed }) => !dismissed)) {
             append({ ...bond, state: 'checking' });
             followBond(network, bond, (fields) => update(bond.id, fields));
         }

@@ -25,6 +25,11 @@ export function bondName({ name, hwId }) {
     return name || (hwId ? defaultDeviceName(hwId) : 'New device');
 }
 
+// What a bond says once the gateway lists its device, which may not have got the name that was typed.
+export function asListed(device) {
+    return { hwId: device.hwId, address: device.address, name: givenName(device), error: null };
+}
+
 // Everything that holds an address or a name: the devices, and the bonds that are under way.
 export function holdersAmong(devices, bonds) {
     return [...devices, ...bonds.filter(isUnderWay).map((bond) => ({ ...bond, name: bondName(bond) }))];

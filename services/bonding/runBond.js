@@ -2,6 +2,7 @@
 import { pause } from '../../utils/pause';
 import { findPendingBond } from '../database/pendingBonds';
 import { GatewayError } from '../gateway/errors';
+import { asListed } from './bonds';
 import { bondByButton, bondedDeviceWithId, bondWithKey, retireDevice } from './sendBond';
 
 const LOOK_AGAIN_MS = 500;
@@ -37,7 +38,7 @@ async function succeed(network, hwId, update) {
     const device = bondedDeviceWithId(network, hwId);
     if (!device) throw new GatewayError('notCarriedOut');
 
-    update({ state: 'reading', hwId, address: device.address });
+    update({ state: 'reading', ...asListed(device) });
     // A device that does not answer yet stays marked for enumeration, and is asked again later.
     await network
         .readDevice(device.id, { enumerate: true })
@@ -60,10 +61,10 @@ export async function runBond(network, bond, turn) {
     }
 }
 
-// For a bond that was sent before the app was last closed. The heartbeat's `status` decides it.
+// For a bond from before the app was last closed. If it was sent, the heartbeat's `status` decides it.
 export async function followBond(network, bond, update) {
     const isOpen = () => network.store.getState().link.state !== 'closed';
-    const isUndecided = (pending) => pending && !pending.lapsed && !pending.foundHwId;
+    const isUndecided = (pending) => pending?.inFlight && !pending.foundHwId;
     try {
         while (isOpen() && isUndecided(await storedBond(network, bond.id))) {
             await pause(LOOK_AGAIN_MS);

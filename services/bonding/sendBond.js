@@ -1,19 +1,19 @@
 // The commands that a bond sends.
 import { isBonded } from '../../utils/devices';
-import { deletePendingBond, insertPendingBond, setPendingHwId } from '../database/pendingBonds';
+import { deletePendingBond, savePendingBond, setPendingHwId } from '../database/pendingBonds';
 import { unbondDevice } from '../network/unbond';
 
 export function bondedDeviceWithId(network, hwId) {
     return network.bondedDevices().find((device) => device.hwId === hwId);
 }
 
-const storeName = (network, bond) =>
-    network.database.write((sql) => insertPendingBond(sql, network.id, bond));
+const markInFlight = (network, bond) =>
+    network.database.write((sql) => savePendingBond(sql, network.id, bond, { inFlight: true }));
 
 // `takeKey` is called only when the radio is free, so nothing else holds the key meanwhile.
 export function bondWithKey(network, bond, { takeKey, onSent, onChecking }) {
     return network.change({
-        intend: () => storeName(network, bond),
+        intend: () => markInFlight(network, bond),
         send(gateway) {
             onSent();
             return gateway.bondWithKey(bond, takeKey());
@@ -31,8 +31,8 @@ export function bondByButton(network, bond, { onSent, onIdentified, onChecking }
             await network.database.write((sql) => setPendingHwId(sql, bond.id, hwId));
             onIdentified(hwId);
         } catch (error) {
-            // The device at that address is certainly not ours, so there is nothing to ask the user.
-            if (error.code === 'address_in_use')
+            // If the gateway never tried, a device at that address is not ours and there is nothing to ask.
+            if (error.kind === 'refused' && error.code !== 'bond_failed')
                 await network.database.write((sql) => deletePendingBond(sql, bond.id));
             throw error;
         }
@@ -40,7 +40,7 @@ export function bondByButton(network, bond, { onSent, onIdentified, onChecking }
 
     // Without a reply, only the user can say whether it happened.
     return network.change({
-        intend: () => storeName(network, bond),
+        intend: () => markInFlight(network, bond),
         send,
         happened: () => false,
         onChecking,

@@ -3,7 +3,7 @@ import { isBonded } from '../../utils/devices';
 import { defaultDeviceName, freeName, givenName, nameHolder, nameKeysOf } from '../../utils/names';
 import { listDeviceNames } from '../database/deviceLookups';
 import { setNames } from '../database/devices';
-import { deletePendingBond, listPendingBonds, markLapsed, setFoundHwId } from '../database/pendingBonds';
+import { deletePendingBond, listPendingBonds, markSettled, setFoundHwId } from '../database/pendingBonds';
 
 function renamesFor({ source, hwId, name, replacesId }, devices) {
     const device = devices.find((candidate) => candidate.hwId === hwId);
@@ -27,14 +27,15 @@ export async function fulfilPendingBond(sql, pending) {
     return setNames(sql, renamesFor(pending, await listDeviceNames(sql, pending.networkId)));
 }
 
-// A device can still join after the gateway has given up on it, so a lapsed bond keeps its name. But if
+// A device can still join after the gateway has given up on it, so a failed bond keeps its name. But if
 // it then turns up at another address, someone else has bonded it, perhaps in another room.
 async function followKnownDevice(sql, pending, { nodes, settled }) {
     const node = nodes.find(({ hwId }) => hwId === pending.hwId);
-    if (node && (!pending.lapsed || node.address === pending.address)) return fulfilPendingBond(sql, pending);
+    if (node && (pending.inFlight || node.address === pending.address))
+        return fulfilPendingBond(sql, pending);
 
     if (node) await deletePendingBond(sql, pending.id);
-    else if (settled && !pending.lapsed) await markLapsed(sql, pending.id);
+    else if (settled && pending.inFlight) await markSettled(sql, pending.id);
     return [];
 }
 

@@ -1,4 +1,4 @@
-// The name typed for a device, stored before its bond is sent.
+// The name and address chosen for a device, from when it is queued until the gateway lists it.
 export default `
     CREATE TABLE pendingBonds (
         id TEXT PRIMARY KEY,
@@ -9,7 +9,8 @@ export default `
         name TEXT NOT NULL, -- empty when none was typed
         replacesId TEXT, -- the device that hands its name over
         foundHwId TEXT, -- what an unanswered manual bond left at the address
-        lapsed INTEGER NOT NULL DEFAULT 0, -- the gateway has settled without the device
+        inFlight INTEGER NOT NULL, -- sent, and the gateway has not settled since
+        dismissed INTEGER NOT NULL DEFAULT 0, -- the user has dealt with its failure
         UNIQUE (networkId, hwId)
     )
 `;

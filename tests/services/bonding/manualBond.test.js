@@ -46,6 +46,23 @@ test('nothing is asked when another phone took the address', async () => {
     expect(await bond({}, MANUAL)).toMatchObject({ state: 'failed', error: { code: 'address_in_use' } });
 });
 
+test("nothing is asked about another phone's device when the gateway was too busy to try", async () => {
+    const { gateway, bond } = await withButtonPressed('refuse', { code: 'busy' });
+    gateway.addUnit({ address: 7 });
+
+    expect(await bond({}, MANUAL)).toMatchObject({ state: 'failed', error: { code: 'busy' } });
+});
+
+test('a device whose label failed and whose button worked is counted once', async () => {
+    const { gateway, network, bond } = await withButtonPressed();
+    gateway.faults.set('bond.smart', 'refuse', { code: 'bond_failed' });
+    await bond(SPARE);
+
+    await bond({}, { ...MANUAL, address: 8 });
+
+    expect(bondsOf(network)).toMatchObject([{ address: 8, state: 'bonded' }]);
+});
+
 describe('when the reply is lost', () => {
     test('the device at the address is not named until the user confirms it', async () => {
         const { network, queue, bond } = await withButtonPressed('loseReply');

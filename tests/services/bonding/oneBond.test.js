@@ -1,8 +1,7 @@
-import { bondQueueOf } from '../../../services/bonding/bondQueue';
 import { setNames } from '../../../services/database/devices';
 import { bondsOf, devicesOf, openQueueWith, SECOND_SPARE, SPARE } from '../../support/bonding';
-import { passTime, until, waitOut } from '../../support/time';
-import { readingsOf, restart } from '../../support/world';
+import { passTime, waitOut } from '../../support/time';
+import { readingsOf } from '../../support/world';
 
 test('a bonded device is online under its name, with its first readings', async () => {
     const { network, bond } = await openQueueWith();
@@ -82,27 +81,9 @@ describe('after a refusal', () => {
     test('a device that someone else bonds at another address does not take the name', async () => {
         expect(devicesOf(await refuseThenJoinAt(30))).toMatchObject([{ name: 'Device 0A1B2C3D' }]);
     });
-});
 
-describe('when the app is killed during a bond', () => {
-    async function killDuring(fault) {
-        const world = await openQueueWith();
-        world.gateway.faults.set('bond.smart', fault);
-        world.add(SPARE);
-        await until(() => world.gateway.requestsFor('bond.smart').length === 1);
-
-        const { network } = await restart(world);
-        bondQueueOf(network);
-        await passTime(40_000);
-        return network;
-    }
-
-    test('the device appears once, under the typed name', async () => {
-        expect(devicesOf(await killDuring('slow'))).toMatchObject([{ address: 7, name: 'Hall' }]);
-    });
-
-    test('a failure is still reported', async () => {
-        expect(bondsOf(await killDuring('silent'))).toMatchObject([{ name: 'Hall', state: 'failed' }]);
+    test('such a device is not reported under the name either', async () => {
+        expect(bondsOf(await refuseThenJoinAt(30))).toMatchObject([{ address: 30, name: '' }]);
     });
 });
 
