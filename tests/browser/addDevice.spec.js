@@ -61,3 +61,16 @@ test("a spare's tag that is picked in the preview is read and bonded", async ({ 
 
     await expect.poll(() => gateway.nodeAt(1)?.hwId).toBe(SPARE.hwId);
 });
+
+test('the second tap of a double tap on Bond does not press the button that takes its place', async ({
+    page,
+    gateway,
+}) => {
+    gateway.faults.set('bond.smart', 'slow', { delayMs: 1000 });
+    putLabelInView(deviceCode(SPARE));
+    await tap(page, 'Scan QR');
+
+    await page.getByRole('button', { name: 'Bond', exact: true }).dblclick();
+
+    await expect(page.getByText('Device 0A1B2C3D is online')).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useReducer } from 'react';
+import { useLayoutEffect, useReducer } from 'react';
 import useGoBack from '../../../hooks/useGoBack';
 import { useDevice } from '../../../hooks/useNetwork';
 import { useBondQueue, useBonds, useIsFull } from '../hooks/useBonds';
@@ -41,7 +41,9 @@ function CurrentStep() {
         const ReadStep = READ_STEPS[flow.method];
         return <ReadStep />;
     }
-    if (flow.step === 'bond' && bond) {
+    if (flow.step === 'bond') {
+        // It has been skipped, and the screen is on its way out.
+        if (!bond) return <StepScreen />;
         const BondStep = ENDED_BOND_STEPS[bond.state] ?? ProgressStep;
         return <BondStep bond={bond} />;
     }
@@ -56,9 +58,10 @@ export default function AddDeviceFlow({ start, replacesId }) {
     const bonds = useBonds();
     const [flow, dispatch] = useReducer(flowReducer, { start, replacesId }, initialFlow);
 
-    // Bonds that are under way or have failed stay in the queue, and Home shows them.
+    // Successes are forgotten as this screen goes, before Home is drawn. Home shows the other bonds.
+    useLayoutEffect(() => () => queue.dismiss(['bonded']), [queue]);
+
     function leave() {
-        queue.dismiss(['bonded']);
         if (flow.replacesId) goBack();
         else router.dismissTo('/home');
     }

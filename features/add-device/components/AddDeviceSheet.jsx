@@ -30,6 +30,7 @@ export default function AddDeviceSheet({ replacesId }) {
               subtitle: address ? `${networkName} · next free address is ${address}` : networkName,
           };
 
+    // The sheet must leave the stack: iOS shows any screen above a modal as one more modal.
     function start(method) {
         router.replace({
             pathname: `/add-device/${method}`,

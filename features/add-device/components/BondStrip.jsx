@@ -9,15 +9,15 @@ import { useBonds } from '../hooks/useBonds';
 import useFlow from '../hooks/useFlow';
 import { countByStage, describeCounts } from '../utils/wording';
 
-// How the queue is doing, above the step in hand. It opens the summary, unless that would lose a form.
+// How the queue is doing, above the step in hand. It opens the list, unless that would lose a form.
 export default function BondStrip({ inForm }) {
     const { dispatch } = useFlow();
     const bonds = useBonds();
     if (bonds.length === 0) return null;
 
-    const openSummary = inForm ? undefined : () => dispatch({ type: 'summaryOpened' });
+    const openQueue = inForm ? undefined : () => dispatch({ type: 'queueOpened' });
     return (
-        <Card accessible aria-label={describeCounts(bonds)} style={styles.strip} onPress={openSummary}>
+        <Card accessible aria-label={describeCounts(bonds)} style={styles.strip} onPress={openQueue}>
             <Row gap={spacing.xs}>
                 <Fill>
                     <Row wraps style={styles.counts}>
@@ -31,7 +31,7 @@ export default function BondStrip({ inForm }) {
                         ))}
                     </Row>
                 </Fill>
-                {openSummary && <Icon name="chevron-right" color="inkMuted" />}
+                {openQueue && <Icon name="chevron-right" color="inkMuted" />}
             </Row>
         </Card>
     );

@@ -13,6 +13,7 @@ import { formatRssi } from '../../../utils/readings';
 import { useDeviceWithId } from '../hooks/useBonds';
 import useFlow from '../hooks/useFlow';
 import { METHODS } from '../utils/methods';
+import { titleOf } from '../utils/wording';
 import StepScreen from './StepScreen';
 
 export default function BondedStep({ bond }) {
@@ -35,7 +36,7 @@ export default function BondedStep({ bond }) {
     );
 
     return (
-        <StepScreen title="Add device" footer={footer}>
+        <StepScreen title={titleOf(bond)} footer={footer}>
             <Outcome
                 picture={<Halo icon="check" tone="live" />}
                 title={`${device.name} is ${device.online ? 'online' : 'bonded'}`}

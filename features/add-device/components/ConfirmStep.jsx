@@ -16,8 +16,9 @@ import AddressField from './AddressField';
 import AlreadyAddedNotice from './AlreadyAddedNotice';
 import BondStrip from './BondStrip';
 import DeviceIdCard from './DeviceIdCard';
+import LabelNotices from './LabelNotices';
+import MethodSwitch from './MethodSwitch';
 import NameField from './NameField';
-import OtherNetworkNotice from './OtherNetworkNotice';
 import ReplacementCard from './ReplacementCard';
 import StepScreen from './StepScreen';
 
@@ -72,22 +73,24 @@ export default function ConfirmStep() {
             title={(isShort || isNaming) && title}
             unsaved={form.hasTypedName && 'the name'}
             footer={<PillButton {...button} disabled={!form.canSubmit} onPress={form.submit} />}
-            onBack={hwId && (() => dispatch({ type: 'codeDiscarded' }))}
+            onBack={hwId && (() => dispatch({ type: 'wentBack' }))}
         >
             <OfflineNotice text="Devices cannot be added." />
             <ErrorNotice error={form.error} />
             {form.isAlreadyHere && <AlreadyAddedNotice hwId={hwId} />}
+            {form.isAlreadyReplaced && (
+                <Notice icon="clock-outline" title="Another unit is already taking its place" />
+            )}
             <View style={[styles.device, isNaming && styles.hidden]}>
                 <BondStrip inForm />
                 {!isShort && <PageHeading title={title} text={heading.text} />}
                 {hwId && <DeviceIdCard hwId={hwId} icon={icon} note={done} />}
-                {hwId && <OtherNetworkNotice hwId={hwId} />}
-                {returning && (
-                    <Notice
-                        tone="live"
-                        icon="history"
-                        title={`This was ${returning.name}`}
-                        text="It gets its name and readings back."
+                {hwId && (
+                    <LabelNotices
+                        hwId={hwId}
+                        name={form.nameField.value}
+                        returning={returning}
+                        earlierTry={form.earlierTry}
                     />
                 )}
                 {replaced && <ReplacementCard device={replaced} />}
@@ -101,8 +104,9 @@ export default function ConfirmStep() {
                     onBlur={() => setIsNameFocused(false)}
                 />
             )}
-            <View style={styles.hint}>
+            <View style={styles.bottom}>
                 <BondHint hasCode={Boolean(hwId)} mustWaitForRadio={form.mustWaitForRadio} />
+                {!hwId && !form.hasTypedName && <MethodSwitch />}
             </View>
         </StepScreen>
     );
@@ -110,6 +114,6 @@ export default function ConfirmStep() {
 
 const styles = StyleSheet.create({
     device: { gap: spacing.md },
-    hint: { marginTop: 'auto' },
+    bottom: { gap: spacing.md, marginTop: 'auto' },
     hidden: { display: 'none' },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import PillButton from '../../../components/PillButton';
 import TextField from '../../../components/TextField';
 import { parseDeviceCode } from '../../../utils/deviceCodes';
@@ -9,14 +10,28 @@ import BondStrip from './BondStrip';
 import RejectionNotice from './RejectionNotice';
 import StepScreen from './StepScreen';
 
-const FORM = 'The ID has 8 digits and the key 32, from 0–9 and A–F. Each ends with a semicolon.';
+const PATTERN = 'MESH;ID:…;KEY:…;';
+const FORM = `A code reads ${PATTERN} with 8 digits in the ID and 32 in the key, from 0–9 and A–F.`;
+
+// These keep the key out of the keyboard's dictionary and the phone's autofill. Many Android keyboards
+// learn from every field but a password's.
+const NOT_REMEMBERED = {
+    autoComplete: 'off',
+    autoCorrect: false,
+    spellCheck: false,
+    importantForAutofill: 'no',
+    keyboardType: Platform.select({ android: 'visible-password', ios: 'ascii-capable' }),
+};
+
+// People type in groups, and in whichever case the keyboard is in.
+const asPrinted = (typed) => typed.replace(/\s/g, '').toUpperCase();
 
 export default function EnterCodeStep() {
     const { dispatch } = useFlow();
     const { take, rejection, setRejection } = useCodeReader();
     const [text, setText] = useState('');
     const isEmpty = text.trim() === '';
-    const submit = () => take(parseDeviceCode(text));
+    const submit = () => take(parseDeviceCode(asPrinted(text)));
 
     function edit(newText) {
         setText(newText);
@@ -33,7 +48,7 @@ export default function EnterCodeStep() {
             <TextField
                 label="Device code"
                 help={!rejection && `Type or paste it from the label. ${FORM}`}
-                placeholder="MESH;ID:…;KEY:…;"
+                placeholder={PATTERN}
                 value={text}
                 mono
                 multiline
@@ -41,11 +56,7 @@ export default function EnterCodeStep() {
                 submitBehavior="blurAndSubmit"
                 autoFocus
                 autoCapitalize="characters"
-                // These keep the key out of the keyboard's dictionary and the phone's autofill.
-                autoComplete="off"
-                autoCorrect={false}
-                spellCheck={false}
-                importantForAutofill="no"
+                {...NOT_REMEMBERED}
                 enterKeyHint="go"
                 onChangeText={edit}
                 onSubmitEditing={submit}

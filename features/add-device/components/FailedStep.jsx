@@ -5,16 +5,19 @@ import Hint from '../../../components/Hint';
 import Outcome from '../../../components/Outcome';
 import PillButton from '../../../components/PillButton';
 import SectionHeading from '../../../components/SectionHeading';
+import { useDevice } from '../../../hooks/useNetwork';
 import { bondName } from '../../../services/bonding/bonds';
+import { isBonded } from '../../../utils/devices';
 import { useBondQueue, useHolders } from '../hooks/useBonds';
 import useFlow from '../hooks/useFlow';
 import { METHODS } from '../utils/methods';
-import { describeFailure } from '../utils/wording';
+import { describeFailure, titleOf } from '../utils/wording';
 import StepScreen from './StepScreen';
 
 export default function FailedStep({ bond }) {
     const { dispatch, close } = useFlow();
     const queue = useBondQueue();
+    const replaced = useDevice(bond.replacesId);
     const failure = describeFailure(bond, useHolders());
     const { icon, again } = METHODS[bond.source];
 
@@ -31,7 +34,7 @@ export default function FailedStep({ bond }) {
     );
 
     return (
-        <StepScreen title="Add device" footer={footer}>
+        <StepScreen title={titleOf(bond)} footer={footer}>
             <Outcome picture={<Halo icon="link-variant-off" tone="danger" />} {...failure} />
             <SectionHeading title="Kept for the next try" />
             <Card>
@@ -39,7 +42,13 @@ export default function FailedStep({ bond }) {
                 {bond.error.code !== 'address_in_use' && <FactRow label="Address" value={bond.address} />}
                 {bond.hwId && <FactRow label="Device ID" value={bond.hwId} mono />}
             </Card>
-            {bond.replacesId && <Hint>The old unit still has its name and readings.</Hint>}
+            {replaced && (
+                <Hint>
+                    {isBonded(replaced)
+                        ? 'The old unit is still bonded.'
+                        : 'The old unit is unbonded, and still has its name and readings.'}
+                </Hint>
+            )}
             {bond.source !== 'manual' && (
                 <Hint icon="key-outline">The key is never stored, so another try needs the code again.</Hint>
             )}

@@ -10,6 +10,7 @@ import useNow from '../../../hooks/useNow';
 import { bondName } from '../../../services/bonding/bonds';
 import useFlow from '../hooks/useFlow';
 import { METHODS } from '../utils/methods';
+import { titleOf } from '../utils/wording';
 import BondSteps from './BondSteps';
 import StepScreen from './StepScreen';
 
@@ -51,7 +52,6 @@ export default function ProgressStep({ bond }) {
                   text: 'Keep the device powered and within range of the network.',
               };
 
-    // The outcome's buttons take the same two places, so a tap that comes a moment late means the same.
     const footer = (
         <>
             {bond.source !== 'manual' && !bond.replacesId && (
@@ -66,7 +66,7 @@ export default function ProgressStep({ bond }) {
     );
 
     return (
-        <StepScreen title="Add device" footer={footer}>
+        <StepScreen title={titleOf(bond)} footer={footer}>
             <OfflineNotice text="The outcome will show when the gateway is back." />
             <Outcome {...outcome} />
             <BondSteps bond={bond} />

@@ -24,7 +24,7 @@ function Instruction({ isStuck, isOnLastLabel }) {
     const others = useMethods(['qr', 'manual']).map((method) => METHODS[method].label);
     const hint =
         (isStuck && `Label will not scan? Try the torch or zoom, or use ${others.join(' or ')}.`) ||
-        (isOnLastLabel && 'This label has just been read');
+        (isOnLastLabel && 'Just read. To read it again, point away for a moment.');
     useAnnouncement(hint);
 
     return (
@@ -38,7 +38,8 @@ export default function Scanner({ onMountError }) {
     const { flow } = useFlow();
     // The phone stops the camera when the app leaves the screen, but not when another screen covers this one.
     const isFocused = useIsFocused();
-    const { rejection, isStuck, isOnLastLabel, onCameraReady, onBarcodeScanned } = useLabelScanning();
+    const { rejection, isStuck, isOnLastLabel, onCameraReady, onBarcodeScanned } =
+        useLabelScanning(isFocused);
 
     const controls = (
         <>

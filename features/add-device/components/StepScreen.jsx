@@ -6,6 +6,7 @@ import ConfirmSheet from '../../../components/ConfirmSheet';
 import IconButton from '../../../components/IconButton';
 import Screen from '../../../components/Screen';
 import useFlow from '../hooks/useFlow';
+import TapShield from './TapShield';
 
 function useSystemBack(onBack) {
     const isFocused = useIsFocused();
@@ -36,6 +37,11 @@ export default function StepScreen({ onBack, unsaved, children, ...screenProps }
         else exit();
     }
 
+    function discard() {
+        setIsAsking(false);
+        exit();
+    }
+
     const corner = onBack ? (
         <BackButton onPress={requestExit} />
     ) : (
@@ -47,13 +53,14 @@ export default function StepScreen({ onBack, unsaved, children, ...screenProps }
             <Screen left={corner} {...screenProps}>
                 {children}
             </Screen>
+            <TapShield />
             {isAsking && (
                 <ConfirmSheet
                     title={`Discard ${unsaved}?`}
                     text="This device has not been bonded yet."
                     confirmLabel="Discard"
                     cancelLabel="Keep editing"
-                    onConfirm={exit}
+                    onConfirm={discard}
                     onClose={() => setIsAsking(false)}
                 />
             )}

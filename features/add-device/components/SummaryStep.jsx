@@ -58,7 +58,12 @@ export default function SummaryStep() {
     );
 
     return (
-        <StepScreen title="Add device" scrolls={false} footer={footer}>
+        <StepScreen
+            title="Add device"
+            scrolls={false}
+            footer={footer}
+            onBack={flow.step === 'queue' ? () => dispatch({ type: 'wentBack' }) : undefined}
+        >
             <SectionList
                 sections={sections}
                 stickySectionHeadersEnabled={false}

@@ -49,7 +49,8 @@ export default function TagReader() {
 
     const finish = useEffectEvent((result) => {
         if (!result.failure) return take(result.code);
-        if (result.failure !== 'cancelled') haptics.error();
+        // The reader times out while a ladder is being moved, and a buzz then would pass for a failed bond.
+        if (!['cancelled', 'timeout'].includes(result.failure)) haptics.error();
         return setFailure(result.failure);
     });
 

@@ -3,6 +3,7 @@ import ErrorNotice from '../../../components/ErrorNotice';
 import PillButton from '../../../components/PillButton';
 import useAction from '../../../hooks/useAction';
 import { useBondQueue } from '../hooks/useBonds';
+import { titleOf } from '../utils/wording';
 import DeviceIdCard from './DeviceIdCard';
 import StepScreen from './StepScreen';
 
@@ -23,11 +24,11 @@ export default function UnconfirmedStep({ bond }) {
     );
 
     return (
-        <StepScreen title="Add device" footer={footer}>
+        <StepScreen title={titleOf(bond)} footer={footer}>
             <ErrorNotice error={error} />
             <EmptyState
                 title={`Is this ${bond.name || 'your device'}?`}
-                text={`The gateway's reply was lost, and this device is now at address ${bond.address}. Check its ID against the label.`}
+                text={`The gateway did not confirm the bond, but this device is now at address ${bond.address}. Check its ID against the label.`}
             >
                 <DeviceIdCard hwId={bond.hwId} icon="help" />
             </EmptyState>

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
 import useAction from '../../../hooks/useAction';
 import { useDevice, useIsConnected, useNetwork } from '../../../hooks/useNetwork';
-import { isUnderWay } from '../../../services/bonding/bonds';
+import { hasFailed, isUnderWay } from '../../../services/bonding/bonds';
 import { addressProblem } from '../../../utils/addresses';
 import { isBonded } from '../../../utils/devices';
 import { nameHolder, nameLength, nameProblem } from '../../../utils/names';
@@ -23,11 +22,8 @@ export default function useBondForm() {
 
     const [draft] = useState(() => draftFor(flow, network.store.getState().devices, bonds));
     const replaced = useDevice(draft.replaced?.id);
-    const { control } = useForm({
-        defaultValues: { address: String(draft.address ?? ''), name: draft.name },
-    });
-    const { value: addressText, onChange: setAddress } = useController({ control, name: 'address' }).field;
-    const { value: name, onChange: setName } = useController({ control, name: 'name' }).field;
+    const [addressText, setAddress] = useState(String(draft.address ?? ''));
+    const [name, setName] = useState(draft.name);
 
     const isThisDevice = (holder) => holder.hwId === flow.code?.hwId;
     const holders = everyHolder.filter((holder) => holder !== replaced && !isThisDevice(holder));
@@ -37,8 +33,10 @@ export default function useBondForm() {
         name: nameLength(name) === 0 ? null : nameProblem(name, holders),
     };
     const isAlreadyHere = everyHolder.some((holder) => isThisDevice(holder) && isBonded(holder));
+    const isAlreadyReplaced = bonds.some((bond) => bond.replacesId === replaced?.id && !hasFailed(bond));
     // A device listens only for a moment after its button is pressed, so it cannot wait in the queue.
     const mustWaitForRadio = !flow.code && bonds.some(isUnderWay);
+    const obstacles = [problems.address, problems.name, isAlreadyHere, isAlreadyReplaced, mustWaitForRadio];
 
     const { run: submit, error } = useAction(() => {
         const id = queue.add({ source: flow.method, ...flow.code, address, name, replacesId: replaced?.id });
@@ -64,10 +62,12 @@ export default function useBondForm() {
         },
         replaced,
         returning: draft.returning,
+        earlierTry: draft.earlierTry,
         hasTypedName: name !== draft.name && nameLength(name) > 0,
         isAlreadyHere,
+        isAlreadyReplaced,
         mustWaitForRadio,
-        canSubmit: isConnected && !problems.address && !problems.name && !isAlreadyHere && !mustWaitForRadio,
+        canSubmit: isConnected && !obstacles.some(Boolean),
         submit,
         error,
     };

@@ -7,7 +7,7 @@ import useFlow from './useFlow';
 const STUCK_AFTER_SEC = 8;
 
 // Turns the camera's stream of reports into one event for each label.
-export default function useLabelScanning() {
+export default function useLabelScanning(isCameraOn) {
     const { lastHwId } = useFlow().flow;
     const { take, rejection, setRejection } = useCodeReader();
     const [filter] = useState(() => createScanFilter(lastHwId));
@@ -16,6 +16,7 @@ export default function useLabelScanning() {
     const secondsWithoutLabel = useRef(0);
 
     useEffect(() => {
+        if (!isCameraOn) return undefined;
         const timer = setInterval(() => {
             secondsWithoutLabel.current += 1;
             if (secondsWithoutLabel.current !== STUCK_AFTER_SEC) return;
@@ -23,7 +24,7 @@ export default function useLabelScanning() {
             setRejection(null);
         }, 1000);
         return () => clearInterval(timer);
-    }, [setRejection]);
+    }, [isCameraOn, setRejection]);
 
     // On Android `data` has been tidied for display, and `raw` is what the label says.
     function onBarcodeScanned({ raw, data }) {

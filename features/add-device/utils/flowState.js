@@ -4,7 +4,7 @@ import { METHODS } from './methods';
 export function initialFlow({ start, replacesId = null }) {
     const isMethod = Object.keys(METHODS).includes(start);
     return {
-        // read, confirm, bond or summary
+        // read, confirm, bond, summary, or queue: a look at the summary in the middle of a run.
         step: isMethod ? 'read' : 'summary',
         method: isMethod ? start : 'qr',
         // { hwId, key }, and only while it is being confirmed.
@@ -33,7 +33,7 @@ export function flowReducer(flow, event) {
         case 'codeRead':
             if (flow.step !== 'read') return flow;
             return { ...flow, step: 'confirm', code: event.code, lastHwId: event.code.hwId };
-        case 'codeDiscarded':
+        case 'wentBack':
             return { ...flow, step: 'read', code: null };
         case 'bondQueued': {
             // With two buttons pressed, nobody could tell which device had answered.
@@ -62,6 +62,8 @@ export function flowReducer(flow, event) {
         }
         case 'bondOpened':
             return { ...flow, step: 'bond', bondId: event.id };
+        case 'queueOpened':
+            return { ...flow, step: 'queue' };
         case 'summaryOpened':
             return { ...flow, step: 'summary', code: null };
         default:

@@ -16,6 +16,8 @@ const STAGES = [
     { word: 'Failed', color: 'danger', icon: 'alert-circle-outline', has: hasFailed },
 ];
 
+export const titleOf = (bond) => (bond.replacesId ? 'Replace device' : 'Add device');
+
 export const stageOf = (bond) => STAGES.find((stage) => stage.has(bond));
 
 // The stages that have any of `bonds`, each with a `label` such as "2 waiting".
@@ -48,6 +50,11 @@ export function describeFailure(bond, holders) {
         return {
             title: 'Not sent',
             text: 'The link dropped before its turn. Try again once the gateway is connected.',
+        };
+    if (kind === 'notCarriedOut')
+        return {
+            title: 'Not bonded',
+            text: 'The gateway does not list this device. It is safe to try again.',
         };
 
     const message = describeError(bond.error);

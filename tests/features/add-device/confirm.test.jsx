@@ -48,6 +48,14 @@ test.each([
     expect(bondButton()).toBeDisabled();
 });
 
+test('a name that is too long for its field is also shown whole', async () => {
+    await openForm();
+
+    await type('Name', 'Second floor north meeting room, desk 09');
+
+    expect(await see('Second floor north meeting room, desk 09')).toBeVisible();
+});
+
 test('the next address is offered when another phone takes this one', async () => {
     const { gateway } = await openForm();
 
@@ -119,6 +127,11 @@ test('a device that another saved network holds says so', async () => {
 
 test.each([
     ['a whole code leads to its ID', `${deviceCode(SPARE)} `, '0A1B2C3D'],
+    [
+        'small letters and gaps do no harm',
+        'mesh; id: 0a1b 2c3d; key: 00112233 44556677 8899aabb ccddeeff;',
+        '0A1B2C3D',
+    ],
     ['a near miss is unrecognised', deviceCode(SPARE).slice(0, -1), 'Unrecognised device code'],
 ])('entered by hand, %s', async (_, text, shown) => {
     await openAddSheet();
@@ -128,4 +141,15 @@ test.each([
     await tap('Continue');
 
     expect(await see(shown)).toBeVisible();
+});
+
+test('the keyboard is told not to learn a code that is entered by hand', async () => {
+    await openAddSheet();
+
+    await tap('Enter code');
+
+    expect((await eventually(() => screen.getByLabelText('Device code'))).props).toMatchObject({
+        autoCorrect: false,
+        keyboardType: Platform.OS === 'android' ? 'visible-password' : 'ascii-capable',
+    });
 });

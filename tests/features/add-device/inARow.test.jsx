@@ -98,3 +98,21 @@ test('a manual bond waits until the queue is empty', async () => {
     await see('Wait for the other bonds to finish.');
     expect(screen.getByRole('button', { name: 'Bond' })).toBeDisabled();
 });
+
+test('going back from a look at the queue returns to the scanner', async () => {
+    await queueTwoDesks();
+    await tap('1 waiting, 1 bonding');
+
+    await tap('Back');
+
+    expect(await findCamera()).toBeVisible();
+});
+
+test('manual bonding has a way back to the scanner', async () => {
+    await queueTwoDesks();
+    await tap('Manual bonding');
+
+    await tap('Scan QR');
+
+    expect(await findCamera()).toBeVisible();
+});

@@ -70,6 +70,15 @@ test("cancelling the system's sheet is not an error", async () => {
     expect(phone.haptics.played).toEqual([]);
 });
 
+test('a reader that times out does not buzz like a failed bond', async () => {
+    const phone = await openReader();
+
+    await holdTag(phone, { failure: 'timeout' });
+
+    await see('No tag found');
+    expect(phone.haptics.played).toEqual([]);
+});
+
 test('a read straight after Cancel works', async () => {
     const phone = await openReader();
 

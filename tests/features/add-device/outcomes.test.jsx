@@ -3,7 +3,7 @@ import * as keepAwake from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { REFUSAL_CODES } from '../../../services/gateway/errors';
 import { bondRequests, formValues, openAddSheet, openScanner, scan } from '../../support/addDevice';
-import { pressButton, SPARE } from '../../support/bonding';
+import { pressButton, SECOND_SPARE, SPARE } from '../../support/bonding';
 import { see, tap, type, wait } from '../../support/screens';
 
 async function bondHall(...fault) {
@@ -82,6 +82,15 @@ test.each(REFUSAL_CODES)('after the refusal %s, scanning again keeps the name an
     await scan(SPARE);
 
     expect(await formValues()).toEqual({ address: '7', name: 'Hall' });
+});
+
+test('scanning again warns if the label is not the one that failed', async () => {
+    await bondHall('bond.smart', 'refuse');
+
+    await tap('Scan again');
+    await scan(SECOND_SPARE);
+
+    expect(await see('This is a different device')).toBeVisible();
 });
 
 test('when another phone took the address, the next one is suggested', async () => {

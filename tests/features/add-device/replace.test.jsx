@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ALL_ADDRESSES } from '../../../utils/addresses';
 import { bondRequests, openAddSheet, scan, setCameraPermission } from '../../support/addDevice';
-import { SPARE, SPARES } from '../../support/bonding';
+import { SECOND_SPARE, SPARE, SPARES } from '../../support/bonding';
 import { launchHomeWith, see, tap, wait } from '../../support/screens';
 
 const HALL = { address: 1, name: 'Hall' };
@@ -60,7 +60,7 @@ test('a replacement that failed is still a replacement when its label is scanned
     const { gateway } = await scanReplacement();
     gateway.faults.set('bond.smart', 'refuse', { code: 'bond_failed', times: 1 });
     await tap('Replace');
-    await see('The old unit still has its name and readings.');
+    await see('The old unit is unbonded, and still has its name and readings.');
     await tap('Close');
 
     await tap('Add device');
@@ -79,4 +79,29 @@ test('a full network has no room to replace a unit that has lost its address', a
     gateway.addUnit({ address: 1 });
 
     expect(await see('This network is full')).toBeVisible();
+});
+
+test('a second replacement for the same device says why it cannot go on', async () => {
+    const { gateway } = await scanReplacement();
+    gateway.faults.set('unbond', 'slow');
+    await tap('Replace');
+    await tap('Leave it running');
+
+    await tap(/Address 1 /);
+    await tap('Replace device');
+    await tap('Scan QR');
+    await scan(SECOND_SPARE);
+
+    expect(await see('Another unit is already taking its place')).toBeVisible();
+});
+
+test("an unbonded unit's own label bonds it again, rather than replacing it with itself", async () => {
+    const { gateway } = await startReplacing();
+    const hall = gateway.nodeAt(1);
+    gateway.removeNode(1);
+    await wait(5000);
+
+    await scan(hall);
+
+    expect(await see('Confirm device')).toBeVisible();
 });

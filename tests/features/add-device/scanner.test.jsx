@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { deviceCode } from '../../../dev/gateway/units';
 import {
@@ -190,4 +190,23 @@ test('a camera that will not start can be tried again', async () => {
     await tap('Try again');
 
     expect(await findCamera()).toBeVisible();
+});
+
+test('the scanner is a whole screen, and not a modal above the sheet', async () => {
+    await openScanner();
+    await findCamera();
+
+    const screens = screen.container.queryAll(({ props }) => 'stackPresentation' in props);
+
+    expect(new Set(screens.map(({ props }) => props.stackPresentation))).toEqual(new Set(['push']));
+});
+
+test('a scanner that is chosen while the sheet is closing stays open', async () => {
+    await openAddSheet();
+    await fireEvent.press(await eventually(() => screen.getByRole('button', { name: 'Close' })));
+
+    await fireEvent.press(screen.getByRole('button', { name: 'Scan QR' }));
+    await wait(1000);
+
+    expect(screen.getByTestId('camera')).toBeVisible();
 });
