@@ -27,7 +27,8 @@ test('a QR code in front of the camera puts the device online on Home', async ({
     await tap(page, 'Bond');
     await tap(page, 'Done');
 
-    await expect(page.getByTestId('device-0A1B2C3D')).toContainText(/Hall.*Online/);
+    const card = page.getByTestId('device-list').getByTestId('device-0A1B2C3D');
+    await expect(card).toContainText(/Hall.*Online/);
     expect(gateway.nodeAt(1).hwId).toBe(SPARE.hwId);
 });
 

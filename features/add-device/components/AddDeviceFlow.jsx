@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useLayoutEffect, useReducer } from 'react';
+import PillButton from '../../../components/PillButton';
 import useGoBack from '../../../hooks/useGoBack';
 import { useDevice } from '../../../hooks/useNetwork';
 import { useBondQueue, useBonds, useIsFull } from '../hooks/useBonds';
@@ -23,7 +24,7 @@ const READ_STEPS = { qr: ScanStep, nfc: NfcStep, code: EnterCodeStep, manual: Co
 const ENDED_BOND_STEPS = { bonded: BondedStep, failed: FailedStep, unconfirmed: UnconfirmedStep };
 
 function CurrentStep() {
-    const { flow } = useFlow();
+    const { flow, close } = useFlow();
     const isFull = useIsFull();
     const replaced = useDevice(flow.replacesId);
     const bond = useBonds().find(({ id }) => id === flow.bondId);
@@ -31,7 +32,7 @@ function CurrentStep() {
     if (flow.step === 'confirm') return <ConfirmStep />;
     if (flow.step === 'read' && isFull && !replaced?.address) {
         return (
-            <StepScreen title="Add device">
+            <StepScreen title="Add device" footer={<PillButton label="Done" onPress={close} />}>
                 <BondStrip />
                 <NetworkFull />
             </StepScreen>

@@ -13,7 +13,7 @@ export default function LabelNotices({ hwId, name, returning, earlierTry }) {
                 <Notice
                     icon="alert-outline"
                     title="This is a different device"
-                    text={`The last try was with ${earlierTry.hwId}. Go on only if this one takes its place.`}
+                    text={`${earlierTry.name || 'The last try'} was ${earlierTry.hwId}. Go on only if this one takes its place.`}
                 />
             )}
             <OtherNetworkNotice hwId={hwId} />
