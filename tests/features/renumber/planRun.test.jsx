@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 import { see, tap } from '../../support/screens';
 import { button, launchPlan, launchSwap, seeLabel } from './screens';
 import { addressesOn, roomsAt } from './support';
@@ -29,6 +30,14 @@ test('each row shows its progress', async () => {
     expect(await seeLabel('Room 1, 1 to 2, Moving…')).toBeVisible();
     expect(await seeLabel('Room 2, 2 to 1, Waiting')).toBeVisible();
     expect(await seeLabel('Room 2, 2 to 1, Moved')).toBeVisible();
+});
+
+test('a screen reader is not told that a plan is unfinished as it starts', async () => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await startSlowSwap();
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('Renumbering is unfinished');
 });
 
 test('the screen is kept awake once a plan runs', async () => {
