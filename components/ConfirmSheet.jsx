@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useAdapters } from '../hooks/useApp';
+import useHasJustAppeared from '../hooks/useHasJustAppeared';
 import ErrorNotice from './ErrorNotice';
 import Notice from './Notice';
 import PillButton from './PillButton';
@@ -28,6 +29,8 @@ export default function ConfirmSheet({
     children,
 }) {
     const { haptics } = useAdapters();
+    // On its way up, the confirming button passes under the thumb that opened the sheet.
+    const isOpening = useHasJustAppeared();
     useEffect(() => {
         haptics.warning();
     }, [haptics]);
@@ -41,7 +44,7 @@ export default function ConfirmSheet({
                 kind="destructive"
                 label={isChecking ? 'Checking…' : confirmLabel}
                 busy={busy}
-                disabled={disabled}
+                disabled={disabled || isOpening}
                 onPress={() => onConfirm()}
             />
             {!cancelFirst && cancel}

@@ -53,6 +53,14 @@ test('cancelling an unbond sends nothing', async () => {
     expect(gateway.requestsFor('unbond')).toEqual([]);
 });
 
+test('the second half of a double tap cannot confirm an unbond', async () => {
+    await openHall();
+
+    await tap('Unbond device');
+
+    expect(screen.getByRole('button', { name: 'Unbond' })).toBeDisabled();
+});
+
 test('an unreachable device comes with the warning that it keeps its address', async () => {
     await openHall({ dead: true });
 
