@@ -18,6 +18,7 @@ export async function loadDevices(sql, ids) {
             ...row,
             online: Boolean(row.online),
             needsEnumeration: Boolean(row.needsEnumeration),
+            wasUnreachable: Boolean(row.wasUnreachable),
             markedForRemoval: Boolean(row.markedForRemoval),
             sensors: [],
             outputs: [],
@@ -92,7 +93,8 @@ export async function markSeen(sql, sightings) {
     const rows = sightings.map(({ id, seenAt, rssi = null }) => [id, seenAt, rssi]);
     await sql.run(
         `WITH seen (id, seenAt, rssi) AS (VALUES ${rowPlaceholders(rows)})
-         UPDATE devices SET online = 1, lastSeenAt = seen.seenAt, rssi = COALESCE(seen.rssi, devices.rssi)
+         UPDATE devices
+         SET online = 1, wasUnreachable = 0, lastSeenAt = seen.seenAt, rssi = COALESCE(seen.rssi, devices.rssi)
          FROM seen WHERE devices.id = seen.id`,
         rows.flat(),
     );
@@ -104,6 +106,7 @@ export const markUnbonded = (sql, ids) =>
     runOnDevices(sql, 'UPDATE devices SET address = NULL, online = 0, needsEnumeration = 1', ids);
 export const markOnline = (sql, ids) => runOnDevices(sql, 'UPDATE devices SET online = 1', ids);
 export const markOffline = (sql, ids) => runOnDevices(sql, 'UPDATE devices SET online = 0', ids);
+export const markUnreachable = (sql, ids) => runOnDevices(sql, 'UPDATE devices SET wasUnreachable = 1', ids);
 export const markForEnumeration = (sql, ids) =>
     runOnDevices(sql, 'UPDATE devices SET needsEnumeration = 1', ids);
 export const markEnumerated = (sql, ids) => runOnDevices(sql, 'UPDATE devices SET needsEnumeration = 0', ids);

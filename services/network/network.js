@@ -37,7 +37,7 @@ function runNetwork(store, { database, adapters, reportError }) {
     let isHomeInFront = false;
 
     const records = createRecords({ database, store, networkId });
-    const attempts = createAttempts();
+    const attempts = createAttempts(store.getState().devices);
     const logWriter = createLogWriter({ database, store });
     const enumerations = createEnumerations({ store, attempts });
     const rounds = createRounds({

@@ -1,4 +1,4 @@
-import { markForEnumeration } from '../database/devices';
+import { markForEnumeration, markUnreachable } from '../database/devices';
 import { GatewayError } from '../gateway/errors';
 import { isFromDevice, matchesStoredSensors, saveEnumeration, saveReading } from './deviceReplies';
 import { deviceToAddress, findDevice } from './store';
@@ -14,6 +14,8 @@ export function createReader({ link, store, records, attempts }) {
         } catch (error) {
             if (link.isConnected()) attempts.noteFailed(device.id);
             if (error.code === 'not_bonded') link.check();
+            if (error.code === 'node_unreachable' && !device.wasUnreachable)
+                await records.saveDevices((sql) => markUnreachable(sql, [device.id]));
             throw error;
         }
     }

@@ -29,6 +29,7 @@ export default `
         rssi INTEGER,
         bondedAt INTEGER NOT NULL,
         needsEnumeration INTEGER NOT NULL DEFAULT 1,
+        wasUnreachable INTEGER NOT NULL DEFAULT 0, -- when it was last asked for its values
         markedForRemoval INTEGER NOT NULL DEFAULT 0,
         UNIQUE (networkId, hwId),
         UNIQUE (networkId, address),

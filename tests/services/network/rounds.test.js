@@ -1,6 +1,6 @@
 import { setOutput } from '../../../services/network/outputs';
 import { passTime, waitOut } from '../../support/time';
-import { openNetworkWith } from '../../support/world';
+import { openNetworkWith, restart } from '../../support/world';
 
 const nodes = (count, extra) =>
     Array.from({ length: count }, (_, position) => ({ address: position + 1, ...extra }));
@@ -69,6 +69,16 @@ test('a device that keeps failing is tried less often', async () => {
 
     const timesRead = (address) => addressesRead(gateway).filter((read) => read === address).length;
     expect(timesRead(2)).toBeLessThan(timesRead(1) / 2);
+});
+
+test('after a launch, live devices are read before one that was dead', async () => {
+    const world = await openNetworkWith([{ address: 1, dead: true }, { address: 2 }]);
+
+    const { gateway, network } = await restart(world);
+    network.setHomeInFront(true);
+    await passTime(2000);
+
+    expect(gateway.requests.filter(({ cmd }) => cmd !== 'status')).toMatchObject([{ addr: 2 }, { addr: 1 }]);
 });
 
 test('devices that all come back after a power cut are all read again', async () => {
