@@ -9,11 +9,19 @@ const EDITABLE_COLUMNS = [
     'onlineTimeoutSec',
     'loggingOn',
     'logRetentionDays',
+    'importOfferDismissed',
     'lastConnectedAt',
 ];
 
 function toNetwork(row) {
-    return row && { ...row, autoRead: Boolean(row.autoRead), loggingOn: Boolean(row.loggingOn) };
+    return (
+        row && {
+            ...row,
+            autoRead: Boolean(row.autoRead),
+            loggingOn: Boolean(row.loggingOn),
+            importOfferDismissed: Boolean(row.importOfferDismissed),
+        }
+    );
 }
 
 // Most recently used first, each with the number of its bonded devices.

@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import { useApp } from '../../../hooks/useApp';
+import { useCallback, useEffect } from 'react';
 import { useNetwork, useNetworkState } from '../../../hooks/useNetwork';
 import { selectIsConnected } from '../../../services/network/store';
 import { isBonded } from '../../../utils/devices';
@@ -13,27 +12,20 @@ const selectHasRoom = (state) => selectIsConnected(state) && !state.importProgre
 
 // The offer stands until a device has a name, or until it is dismissed for this network.
 export default function useImportOffer() {
-    const { adapters, toasts } = useApp();
-    const settingKey = `importOfferDismissed:${useNetwork().id}`;
+    const network = useNetwork();
+    const isDismissed = useNetworkState((state) => state.record.importOfferDismissed);
     const isEmpty = useNetworkState((state) => state.devices.length === 0);
     const hasNoNames = useNetworkState(selectHasNoNames);
     const hasRoom = useNetworkState(selectHasRoom);
-    // Hidden until the setting has been read, so that a dismissed offer never flashes up.
-    const [isDismissed, setIsDismissed] = useState(true);
+    const dismiss = useCallback(
+        () => network.saveRecord({ importOfferDismissed: true }).catch(network.reportError),
+        [network],
+    );
 
     useEffect(() => {
-        async function loadDismissal() {
-            // An empty network is about to be built on this phone, so no other phone has its names.
-            if (isEmpty) await adapters.settings.setItem(settingKey, 'true');
-            setIsDismissed((await adapters.settings.getItem(settingKey)) !== null);
-        }
-        loadDismissal().catch(toasts.showBackgroundError);
-    }, [adapters, toasts, settingKey, isEmpty]);
-
-    function dismiss() {
-        setIsDismissed(true);
-        adapters.settings.setItem(settingKey, 'true').catch(toasts.showError);
-    }
+        // An empty network is about to be built on this phone, so no other phone has its names.
+        if (isEmpty && !isDismissed) dismiss();
+    }, [isEmpty, isDismissed, dismiss]);
 
     return { isOffered: hasNoNames && hasRoom && !isDismissed, dismiss };
 }

@@ -13,6 +13,7 @@ export default `
         onlineTimeoutSec INTEGER, -- NULL until the user sets it
         loggingOn INTEGER NOT NULL DEFAULT 1,
         logRetentionDays INTEGER NOT NULL DEFAULT 7,
+        importOfferDismissed INTEGER NOT NULL DEFAULT 0,
         createdAt INTEGER NOT NULL,
         lastConnectedAt INTEGER
     );
