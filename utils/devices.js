@@ -18,9 +18,10 @@ export function byAddress(first, second) {
     return place(first) - place(second);
 }
 
-// When the newest value on the device was read, or null if none was.
+// When the device's oldest value was read, so that reading one sensor does not make the rest look fresh.
 export function valuesReadAt(device) {
-    return Math.max(0, ...device.sensors.map((sensor) => sensor.lastReadAt)) || device.lastSeenAt;
+    if (device.sensors.length === 0) return device.lastSeenAt;
+    return Math.min(...device.sensors.map((sensor) => sensor.lastReadAt));
 }
 
 // One or two digits mean an address or part of a name: nearly every ID would match them too.

@@ -1,4 +1,4 @@
-import { searchDevices } from '../../utils/devices';
+import { searchDevices, valuesReadAt } from '../../utils/devices';
 
 const DEVICES = [
     { address: 2, hwId: '0A1B2C3D', name: 'Küche' },
@@ -16,4 +16,8 @@ test.each([
     ['cellar', []],
 ])('searching for "%s" finds the addresses %j', (text, addresses) => {
     expect(searchDevices(DEVICES, text).map((device) => device.address)).toEqual(addresses);
+});
+
+test("a device's values are as old as the oldest of them", () => {
+    expect(valuesReadAt({ lastSeenAt: 900, sensors: [{ lastReadAt: 900 }, { lastReadAt: 100 }] })).toBe(100);
 });
