@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 // True for as long as a tap on this component may have been meant for whatever was there before it.
 export default function useHasJustAppeared() {

@@ -3,7 +3,7 @@ import { useLayoutEffect, useReducer } from 'react';
 import PillButton from '../../../components/PillButton';
 import useGoBack from '../../../hooks/useGoBack';
 import { useDevice } from '../../../hooks/useNetwork';
-import { useBondQueue, useBonds, useIsFull } from '../hooks/useBonds';
+import { useBondQueue, useBonds, useIsFull } from '../../../hooks/useBonds';
 import useFlow, { FlowContext } from '../hooks/useFlow';
 import { flowReducer, initialFlow } from '../utils/flowState';
 import BondedStep from './BondedStep';

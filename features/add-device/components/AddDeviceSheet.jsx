@@ -5,7 +5,7 @@ import Sheet from '../../../components/Sheet';
 import useGoBack from '../../../hooks/useGoBack';
 import { useDevice, useIsConnected, useNetworkState } from '../../../hooks/useNetwork';
 import { suggestNext } from '../../../services/bonding/bonds';
-import { useBonds } from '../hooks/useBonds';
+import { useBonds } from '../../../hooks/useBonds';
 import MethodList from './MethodList';
 import NetworkFull from './NetworkFull';
 

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import Notice from '../../../components/Notice';
 import { bondName, isUnderWay } from '../../../services/bonding/bonds';
 import { isBonded } from '../../../utils/devices';
-import { useBonds, useDeviceWithId } from '../hooks/useBonds';
+import { useBonds, useDeviceWithId } from '../../../hooks/useBonds';
 
 // For a device that is bonded in this network, or is in the queue.
 export default function AlreadyAddedNotice({ hwId }) {

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useAdapters } from '../../../hooks/useApp';
 import { useIsConnected } from '../../../hooks/useNetwork';
 import { bondName, isUnderWay } from '../../../services/bonding/bonds';
-import { useBonds } from '../hooks/useBonds';
+import { useBonds } from '../../../hooks/useBonds';
 
 const OUTCOMES = {
     bonded: { buzz: 'success', spoken: 'is bonded' },

@@ -2,7 +2,7 @@ import { useIsFocused, useRouter } from 'expo-router';
 import Notice from '../../../components/Notice';
 import { bondName, hasBonded, hasFailed, isUnconfirmed, isUnderWay } from '../../../services/bonding/bonds';
 import { countOf } from '../../../utils/numbers';
-import { useBondQueue, useBonds } from '../hooks/useBonds';
+import { useBondQueue, useBonds } from '../../../hooks/useBonds';
 import { describeCounts } from '../utils/wording';
 
 const DISMISSIBLE = ['bonded', 'failed'];

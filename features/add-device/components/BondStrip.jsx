@@ -5,7 +5,7 @@ import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import ThemedText from '../../../components/ThemedText';
 import { radii, sizes, spacing } from '../../../constants/theme';
-import { useBonds } from '../hooks/useBonds';
+import { useBonds } from '../../../hooks/useBonds';
 import useFlow from '../hooks/useFlow';
 import { countByStage, describeCounts } from '../utils/wording';
 

@@ -10,7 +10,7 @@ import SectionHeading from '../../../components/SectionHeading';
 import { useNetworkState } from '../../../hooks/useNetwork';
 import { isBonded } from '../../../utils/devices';
 import { formatRssi } from '../../../utils/readings';
-import { useDeviceWithId } from '../hooks/useBonds';
+import { useDeviceWithId } from '../../../hooks/useBonds';
 import useFlow from '../hooks/useFlow';
 import { METHODS } from '../utils/methods';
 import { titleOf } from '../utils/wording';

@@ -8,7 +8,7 @@ import SectionHeading from '../../../components/SectionHeading';
 import { useDevice } from '../../../hooks/useNetwork';
 import { bondName } from '../../../services/bonding/bonds';
 import { isBonded } from '../../../utils/devices';
-import { useBondQueue, useHolders } from '../hooks/useBonds';
+import { useBondQueue, useHolders } from '../../../hooks/useBonds';
 import useFlow from '../hooks/useFlow';
 import { METHODS } from '../utils/methods';
 import { describeFailure, titleOf } from '../utils/wording';

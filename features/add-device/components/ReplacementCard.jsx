@@ -1,9 +1,6 @@
-import AddressTag from '../../../components/AddressTag';
+import DeviceIdentity from '../../../components/DeviceIdentity';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
-import Fill from '../../../components/Fill';
-import OnlineDot from '../../../components/OnlineDot';
-import Row from '../../../components/Row';
 import ThemedText from '../../../components/ThemedText';
 import { isBonded } from '../../../utils/devices';
 
@@ -14,13 +11,7 @@ export default function ReplacementCard({ device }) {
             <ThemedText type="overline" color="inkMuted">
                 Takes the place of
             </ThemedText>
-            <Row>
-                <AddressTag address={device.address} />
-                <Fill>
-                    <ThemedText type="label">{device.name}</ThemedText>
-                    <OnlineDot device={device} detail={device.hwId} />
-                </Fill>
-            </Row>
+            <DeviceIdentity device={device} />
             <Divider />
             <ThemedText type="note" color="inkSoft">
                 {isBonded(device) &&

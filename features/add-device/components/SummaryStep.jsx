@@ -7,7 +7,7 @@ import SectionHeading from '../../../components/SectionHeading';
 import { spacing } from '../../../constants/theme';
 import { hasBonded, hasFailed, isUnconfirmed, isUnderWay } from '../../../services/bonding/bonds';
 import { countOf } from '../../../utils/numbers';
-import { useBonds } from '../hooks/useBonds';
+import { useBonds } from '../../../hooks/useBonds';
 import useFlow from '../hooks/useFlow';
 import BondRow from './BondRow';
 import StepScreen from './StepScreen';

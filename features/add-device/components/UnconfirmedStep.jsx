@@ -2,7 +2,7 @@ import EmptyState from '../../../components/EmptyState';
 import ErrorNotice from '../../../components/ErrorNotice';
 import PillButton from '../../../components/PillButton';
 import useAction from '../../../hooks/useAction';
-import { useBondQueue } from '../hooks/useBonds';
+import { useBondQueue } from '../../../hooks/useBonds';
 import { titleOf } from '../utils/wording';
 import DeviceIdCard from './DeviceIdCard';
 import StepScreen from './StepScreen';

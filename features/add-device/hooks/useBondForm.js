@@ -7,7 +7,7 @@ import { isBonded } from '../../../utils/devices';
 import { nameHolder, nameLength, nameProblem } from '../../../utils/names';
 import { parseWholeNumber } from '../../../utils/numbers';
 import { draftFor } from '../utils/draft';
-import { useBondQueue, useBonds, useHolders } from './useBonds';
+import { useBondQueue, useBonds, useHolders } from '../../../hooks/useBonds';
 import useFlow from './useFlow';
 
 // The address and name for a new device. They are checked on every render rather than on every keystroke,

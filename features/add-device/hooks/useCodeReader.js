@@ -3,7 +3,7 @@ import { useAdapters } from '../../../hooks/useApp';
 import { useNetwork } from '../../../hooks/useNetwork';
 import { isUnderWay } from '../../../services/bonding/bonds';
 import { bondedDeviceWithId } from '../../../services/bonding/sendBond';
-import { useBondQueue } from './useBonds';
+import { useBondQueue } from '../../../hooks/useBonds';
 import useFlow from './useFlow';
 
 // What every method does with a parsed code, or with the null that stands for anything else.

@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import BigFigure from '../../../components/BigFigure';
 import Card from '../../../components/Card';
 import Row from '../../../components/Row';
-import ThemedText from '../../../components/ThemedText';
 import useAnnouncement from '../../../hooks/useAnnouncement';
 
 export default function ChangeCounts({ renames, moves, skipped }) {
@@ -17,20 +16,9 @@ export default function ChangeCounts({ renames, moves, skipped }) {
         <Card accessible aria-label={summary}>
             <Row wraps>
                 {counts.map(({ count, label }) => (
-                    <View key={label} style={styles.count}>
-                        <ThemedText type="subtitle" tabular>
-                            {count}
-                        </ThemedText>
-                        <ThemedText type="caption" color="inkMuted">
-                            {label}
-                        </ThemedText>
-                    </View>
+                    <BigFigure key={label} value={count} label={label} />
                 ))}
             </Row>
         </Card>
     );
 }
-
-const styles = StyleSheet.create({
-    count: { flexGrow: 1 },
-});

@@ -14,7 +14,7 @@ import { useIsConnected, useNetwork, useNetworkState } from '../../../hooks/useN
 import { isBonded } from '../../../utils/devices';
 import { cleanName, nameHolder, nameLength, nameProblem } from '../../../utils/names';
 import { renameDevice } from '../services/renameDevice';
-import DeviceIdentity from './DeviceIdentity';
+import DeviceIdentity from '../../../components/DeviceIdentity';
 
 export default function RenameForm({ device }) {
     const network = useNetwork();

@@ -6,7 +6,7 @@ import useAnnouncement from '../../../hooks/useAnnouncement';
 import useChange from '../../../hooks/useChange';
 import { useIsConnected, useNetwork } from '../../../hooks/useNetwork';
 import { meansUnreachable, unbondDevice } from '../../../services/network/unbond';
-import DeviceIdentity from './DeviceIdentity';
+import DeviceIdentity from '../../../components/DeviceIdentity';
 
 export default function UnbondSheet({ device, onClose }) {
     const { haptics } = useAdapters();

@@ -6,12 +6,11 @@ import Row from '../../../components/Row';
 import ThemedText from '../../../components/ThemedText';
 import { spacing } from '../../../constants/theme';
 import useAnnouncement from '../../../hooks/useAnnouncement';
+import { DOUBLE_TAP_MS } from '../../../hooks/useHasJustAppeared';
 import { countOf } from '../../../utils/numbers';
 import FoundGatewayRow from './FoundGatewayRow';
 import SearchNotice from './SearchNotice';
 import SearchProgress from './SearchProgress';
-
-const DOUBLE_TAP_MS = 500;
 
 function summarise(phase, gateways) {
     if (gateways.length > 0) return `${countOf(gateways.length, 'gateway')} found`;

@@ -1,15 +1,8 @@
-import { useEffect, useState } from 'react';
 import PillButton from '../../../components/PillButton';
-
-const DOUBLE_TAP_MS = 500;
+import useHasJustAppeared from '../../../hooks/useHasJustAppeared';
 
 // A PillButton that appears where another was just tapped. It sits out the second half of a double tap.
 export default function DelayedButton({ disabled, ...buttonProps }) {
-    const [isNew, setIsNew] = useState(true);
-    useEffect(() => {
-        const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_MS);
-        return () => clearTimeout(timer);
-    }, []);
-
-    return <PillButton disabled={disabled || isNew} {...buttonProps} />;
+    const hasJustAppeared = useHasJustAppeared();
+    return <PillButton disabled={disabled || hasJustAppeared} {...buttonProps} />;
 }

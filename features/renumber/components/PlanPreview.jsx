@@ -10,7 +10,7 @@ import useGoBack from '../../../hooks/useGoBack';
 import { useIsConnected } from '../../../hooks/useNetwork';
 import { countOf } from '../../../utils/numbers';
 import useBondedDevices from '../hooks/useBondedDevices';
-import useBonds from '../hooks/useBonds';
+import { useBonds } from '../../../hooks/useBonds';
 import { useRenumbering, useUnfinished } from '../hooks/useRenumbering';
 import { RenumberError } from '../services/errors';
 import { bondsProblem, planMoves, planProblem, unmetTargets } from '../utils/planner';

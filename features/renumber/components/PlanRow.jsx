@@ -1,6 +1,6 @@
+import AddressChange from '../../../components/AddressChange';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AddressTag from '../../../components/AddressTag';
 import Divider from '../../../components/Divider';
 import Fill from '../../../components/Fill';
 import Icon from '../../../components/Icon';
@@ -29,11 +29,7 @@ function PlanRow({ hwId, name, from, to, status, text, isFirst, isLast }) {
         <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
             {!isFirst && <Divider />}
             <Row accessible aria-label={spoken} style={styles.row}>
-                <Row gap={spacing.xs}>
-                    <AddressTag address={from} tone="old" />
-                    <Icon name="arrow-right" size={16} color="inkMuted" />
-                    <AddressTag address={to} tone={from === to ? 'old' : 'new'} />
-                </Row>
+                <AddressChange from={from} to={to} />
                 <Fill>
                     <ThemedText type="bodyStrong">{name}</ThemedText>
                     <Row wraps gap={spacing.sm} style={styles.details}>

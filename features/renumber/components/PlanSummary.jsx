@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import BigFigure from '../../../components/BigFigure';
 import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
@@ -9,19 +9,6 @@ import { formatAddressRange } from '../../../utils/addresses';
 import { countOf } from '../../../utils/numbers';
 import { checkDevices } from '../services/checkDevices';
 import { arrivalsIn } from '../utils/planner';
-
-function Figure({ value, label }) {
-    return (
-        <View accessible aria-label={`${value} ${label}`} style={styles.figure}>
-            <ThemedText type="subtitle" tabular>
-                {value}
-            </ThemedText>
-            <ThemedText type="note" color="inkMuted">
-                {label}
-            </ThemedText>
-        </View>
-    );
-}
 
 // Auto-read runs only on Home, so a healthy device can seem offline merely for not having been asked.
 function OfflineDevices({ rows }) {
@@ -49,12 +36,12 @@ export default function PlanSummary({ steps, rows }) {
         <>
             <Card>
                 <Row wraps>
-                    <Figure
+                    <BigFigure
                         value={arrivals.length}
                         label={arrivals.length === 1 ? 'device moves' : 'devices move'}
                     />
-                    <Figure value={steps.length} label={steps.length === 1 ? 'step' : 'steps'} />
-                    <Figure
+                    <BigFigure value={steps.length} label={steps.length === 1 ? 'step' : 'steps'} />
+                    <BigFigure
                         value={formatAddressRange(Math.min(...arrivals), Math.max(...arrivals))}
                         label="new range"
                     />
@@ -69,7 +56,3 @@ export default function PlanSummary({ steps, rows }) {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    figure: { flexGrow: 1 },
-});

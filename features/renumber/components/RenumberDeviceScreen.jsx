@@ -19,7 +19,7 @@ import { holdersAmong } from '../../../services/bonding/bonds';
 import { ADDRESS_RANGE_TEXT, addressProblem } from '../../../utils/addresses';
 import { parseWholeNumber } from '../../../utils/numbers';
 import useBondedDevices from '../hooks/useBondedDevices';
-import useBonds from '../hooks/useBonds';
+import { useBonds } from '../../../hooks/useBonds';
 import useSaveAndGoBack from '../hooks/useSaveAndGoBack';
 import { moveDevice } from '../services/moveDevice';
 import AddressUsedNotice from './AddressUsedNotice';

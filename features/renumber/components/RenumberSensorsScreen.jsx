@@ -1,12 +1,10 @@
+import DeviceIdentity from '../../../components/DeviceIdentity';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import AddressTag from '../../../components/AddressTag';
 import DeviceGone from '../../../components/DeviceGone';
 import DiscardGuard from '../../../components/DiscardGuard';
 import ErrorNotice from '../../../components/ErrorNotice';
-import Fill from '../../../components/Fill';
 import OfflineNotice from '../../../components/OfflineNotice';
-import OnlineDot from '../../../components/OnlineDot';
 import PageHeading from '../../../components/PageHeading';
 import PillButton from '../../../components/PillButton';
 import Row from '../../../components/Row';
@@ -94,13 +92,7 @@ function SensorOrderForm({ device }) {
                     text="Drag a handle to change the order. The new indexes are saved to the device."
                 />
                 <OfflineNotice text="Renumbering needs the gateway." />
-                <Row accessible>
-                    <AddressTag address={device.address} />
-                    <Fill>
-                        <ThemedText type="label">{device.name}</ThemedText>
-                        <OnlineDot device={device} detail={countOf(rows.length, 'sensor')} />
-                    </Fill>
-                </Row>
+                <DeviceIdentity device={device} detail={countOf(rows.length, 'sensor')} />
                 <SectionHeading title="Sensor">
                     <ThemedText type="overline" color="inkMuted" aria-hidden style={styles.indexesHeading}>
                         Old → new
