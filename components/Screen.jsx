@@ -47,7 +47,13 @@ export default function Screen({
                         {left}
                     </Row>
                     {Boolean(title) && (
-                        <ThemedText type="label" role="heading" numberOfLines={1} style={styles.title}>
+                        <ThemedText
+                            type="label"
+                            role="heading"
+                            numberOfLines={1}
+                            ellipsizeMode="middle"
+                            style={styles.title}
+                        >
                             {title}
                         </ThemedText>
                     )}

@@ -1,4 +1,4 @@
-import { Redirect, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { stackOptions } from '../../constants/navigation';
 import BondFeedback from '../../features/add-device/components/BondFeedback';
 import { useOpenNetwork } from '../../hooks/useApp';
@@ -13,10 +13,13 @@ const SHEET = {
 // A swipe would close every step at once, and lose what was typed.
 const OWN_BACK_BUTTON = { gestureEnabled: false };
 
+// Going back from a linked screen leads to Home.
+export const unstable_settings = { anchor: 'home' };
+
 // Every route in this folder belongs to the open network.
 export default function NetworkLayout() {
     const network = useOpenNetwork();
-    if (!network) return <Redirect href="/networks" />;
+    if (!network) return null;
 
     return (
         <NetworkContext key={network.id} value={network}>
