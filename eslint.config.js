@@ -47,6 +47,8 @@ module.exports = defineConfig([
                     ],
                 },
             ],
+            'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+            curly: ['error', 'multi-line'],
             'no-nested-ternary': 'error',
             'no-shadow': 'error',
             'prefer-const': 'error',

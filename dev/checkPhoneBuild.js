@@ -44,8 +44,9 @@ for (const platform of ['ios', 'android']) {
 describe('the native projects', () => {
     before(() => {
         const project = join(scratch, 'project');
-        for (const name of ['app.json', 'package.json', 'assets'])
+        for (const name of ['app.json', 'package.json', 'assets']) {
             cpSync(name, join(project, name), { recursive: true });
+        }
         symlinkSync(resolve('node_modules'), join(project, 'node_modules'));
         expo('prebuild', project, '--no-install');
     });

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
-import { useNetwork, useNetworkState } from './useNetwork';
 import { bondQueueOf } from '../services/bonding/bondQueue';
 import { holdersAmong } from '../services/bonding/bonds';
 import { nextFreeAddress } from '../utils/addresses';
+import { useNetwork, useNetworkState } from './useNetwork';
 
 export function useBondQueue() {
     return bondQueueOf(useNetwork());

@@ -115,7 +115,8 @@ function describeRefusal({ code, gatewayText }) {
 export function describeError(error) {
     if (error instanceof DescribedError) return error.description;
     if (error instanceof StorageError) return STORAGE_FAULTS[error.kind];
-    if (error instanceof GatewayError)
+    if (error instanceof GatewayError) {
         return error.kind === 'refused' ? describeRefusal(error) : GATEWAY_FAULTS[error.kind];
+    }
     return message('Something went wrong', 'Try again. If it keeps happening, restart Hopwise.');
 }

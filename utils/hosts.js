@@ -15,8 +15,9 @@ export function looksLikeIpAddress(host) {
 function ipAddressProblem(host) {
     const parts = host.split('.');
     if (!/^[\d.]+$/.test(host)) return 'An IP address has only digits and dots';
-    if (parts.length !== 4 || !parts.every(isDigits))
+    if (parts.length !== 4 || !parts.every(isDigits)) {
         return 'An IP address is four numbers with dots between';
+    }
     if (parts.some((part) => Number(part) > 255)) return 'The numbers in an IP address go up to 255';
     return parts.some((part) => /^0\d/.test(part)) ? 'Leave out the zeros in front of a number' : null;
 }
@@ -24,8 +25,9 @@ function ipAddressProblem(host) {
 function hostNameProblem(host) {
     const labels = host.split('.');
     if (!/^[a-z0-9.-]+$/.test(host)) return 'A host name has only a to z, digits, hyphens and dots';
-    if (host.length > MAX_HOST_LENGTH || labels.some((label) => label.length > MAX_LABEL_LENGTH))
+    if (host.length > MAX_HOST_LENGTH || labels.some((label) => label.length > MAX_LABEL_LENGTH)) {
         return 'This host name is too long';
+    }
     return labels.some((label) => /^$|^-|-$/.test(label)) ? 'A dot or hyphen is out of place' : null;
 }
 

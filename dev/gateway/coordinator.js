@@ -21,8 +21,9 @@ export function createCoordinator({ mesh, wait }) {
 
     // Resolves with the reply's data, or rejects with a Refusal. Sets `request.radioMs`.
     async function carryOut(request, { delayMs = 0 } = {}) {
-        if (!COMMANDS.includes(request.cmd) || !(request.args instanceof Object))
+        if (!COMMANDS.includes(request.cmd) || !(request.args instanceof Object)) {
             throw new Refusal('invalid_request');
+        }
         if (request.cmd === 'status') return wait(delayMs).then(status);
         if (radio.size >= MOST_WAITING) throw new Refusal('busy');
 

@@ -28,8 +28,9 @@ export function createFaults() {
                 delayMs = DEFAULT_DELAY_MS,
             } = {},
         ) {
-            if (!FAULT_KINDS[kind])
+            if (!FAULT_KINDS[kind]) {
                 throw new Error(`Unknown fault "${kind}". Use ${Object.keys(FAULT_KINDS).join(', ')}.`);
+            }
             byCommand.set(command, { kind, times, after, code, message, delayMs });
         },
 

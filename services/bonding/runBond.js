@@ -13,8 +13,9 @@ const storedBond = (network, id) => network.database.read((sql) => findPendingBo
 async function send(network, bond, { takeKey, wasGivenUp, update }) {
     // Checked first, so that a working device is never unbonded for a replacement that has nowhere to go.
     const holder = network.deviceAt(bond.address);
-    if (holder && holder.id !== bond.replacesId && holder.hwId !== bond.hwId)
+    if (holder && holder.id !== bond.replacesId && holder.hwId !== bond.hwId) {
         throw new GatewayError('refused', { code: 'address_in_use' });
+    }
 
     if (bond.replacesId) {
         update({ state: 'unbonding' });

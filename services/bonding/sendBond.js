@@ -32,8 +32,9 @@ export function bondByButton(network, bond, { onSent, onIdentified, onChecking }
             onIdentified(hwId);
         } catch (error) {
             // If the gateway never tried, a device at that address is not ours and there is nothing to ask.
-            if (error.kind === 'refused' && error.code !== 'bond_failed')
+            if (error.kind === 'refused' && error.code !== 'bond_failed') {
                 await network.database.write((sql) => deletePendingBond(sql, bond.id));
+            }
             throw error;
         }
     }

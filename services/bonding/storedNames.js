@@ -31,8 +31,9 @@ export async function fulfilPendingBond(sql, pending) {
 // it then turns up at another address, someone else has bonded it, perhaps in another room.
 async function followKnownDevice(sql, pending, { nodes, settled }) {
     const node = nodes.find(({ hwId }) => hwId === pending.hwId);
-    if (node && (pending.inFlight || node.address === pending.address))
+    if (node && (pending.inFlight || node.address === pending.address)) {
         return fulfilPendingBond(sql, pending);
+    }
 
     if (node) await deletePendingBond(sql, pending.id);
     else if (settled && pending.inFlight) await markSettled(sql, pending.id);

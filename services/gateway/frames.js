@@ -16,8 +16,9 @@ function parseJson(text) {
 // Turns whatever the socket delivered into { length, text, message }.
 // `text` is null for a binary or oversized frame, and `message` is null unless the text is JSON.
 export function readFrame(data) {
-    if (typeof data !== 'string')
+    if (typeof data !== 'string') {
         return { length: data?.byteLength ?? data?.size ?? 0, text: null, message: null };
+    }
 
     const length = Buffer.byteLength(data);
     if (length > MAX_FRAME_BYTES) return { length, text: null, message: null };

@@ -13,8 +13,9 @@ export function createRadioQueue() {
     function run(job, { priority = Priority.user, withdrawAfterMs = Infinity } = {}) {
         return new Promise((resolve, reject) => {
             const turn = { reject, startBy: Date.now() + withdrawAfterMs, timer: null };
-            if (withdrawAfterMs !== Infinity)
+            if (withdrawAfterMs !== Infinity) {
                 turn.timer = setTimeout(() => withdraw(turn, 'withdrawn'), withdrawAfterMs);
+            }
             waitingTurns.add(turn);
             queue.add(() => takeTurn(turn, job), { priority }).then(resolve, reject);
         });

@@ -7,10 +7,12 @@ import { CONNECT_TIMEOUT_MS, connectSocket } from './socket';
 
 function explainFirstFailure(error, { ranOutOfTime, heardForeignFrame }) {
     const wasAnswered = !['timeout', 'dropped', 'offline'].includes(error.kind);
-    if (wasAnswered || heardForeignFrame)
+    if (wasAnswered || heardForeignFrame) {
         return new GatewayError('incompatible', { symptom: 'foreignReply' });
-    if (ranOutOfTime || error.kind === 'timeout')
+    }
+    if (ranOutOfTime || error.kind === 'timeout') {
         return new GatewayError('unreachable', { symptom: 'silent' });
+    }
     return new GatewayError('incompatible', { symptom: 'hungUp' });
 }
 

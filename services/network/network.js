@@ -65,8 +65,9 @@ function runNetwork(store, { database, adapters, reportError }) {
         const wasConnected = selectIsConnected(store.getState());
         store.setState({ link: linkState });
 
-        if (wasConnected !== link.isConnected())
+        if (wasConnected !== link.isConnected()) {
             records.saveRecord({ lastConnectedAt: Date.now() }).catch(reportError);
+        }
         if (link.isConnected()) readInBackground();
         else rounds.abandon();
     }
@@ -79,8 +80,9 @@ function runNetwork(store, { database, adapters, reportError }) {
                 return reconcile(sql, { networkId, devices: store.getState().devices, nodes, settled });
             });
             const { record } = store.getState();
-            if (record.rfChannel !== rfChannel || record.txPower !== txPower)
+            if (record.rfChannel !== rfChannel || record.txPower !== txPower) {
                 await records.saveRecord({ rfChannel, txPower });
+            }
         };
     }
 

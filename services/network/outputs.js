@@ -32,8 +32,9 @@ export async function setOutput(network, output, value) {
         });
     } catch (error) {
         // The device may have switched all the same, so it is asked for its outputs again.
-        if (error.outcomeUnknown)
+        if (error.outcomeUnknown) {
             await network.saveDevices((sql) => markForEnumeration(sql, [output.deviceId]));
+        }
         throw error;
     } finally {
         showPending(network, output, undefined);

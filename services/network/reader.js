@@ -14,8 +14,9 @@ export function createReader({ link, store, records, attempts }) {
         } catch (error) {
             if (link.isConnected()) attempts.noteFailed(device.id);
             if (error.code === 'not_bonded') link.check();
-            if (error.code === 'node_unreachable' && !device.wasUnreachable)
+            if (error.code === 'node_unreachable' && !device.wasUnreachable) {
                 await records.saveDevices((sql) => markUnreachable(sql, [device.id]));
+            }
             throw error;
         }
     }

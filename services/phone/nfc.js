@@ -32,8 +32,9 @@ function failureOf(error) {
     if (error instanceof NfcError.Timeout) return 'timeout';
     if (error instanceof NfcError.SystemBusy) return 'busy';
     if (error instanceof NfcError.ZeroLengthMessage) return 'blank';
-    if (error instanceof NfcError.TagConnectionLost || error instanceof NfcError.TagNotConnected)
+    if (error instanceof NfcError.TagConnectionLost || error instanceof NfcError.TagNotConnected) {
         return 'lost';
+    }
     return /TagLost/.test(error.message) ? 'lost' : 'unreadable';
 }
 

@@ -23,8 +23,9 @@ function drawQrCode(text) {
     const pixels = Buffer.alloc(SIDE * SIDE, WHITE);
     for (let y = 0; y < modules.size * PIXELS_PER_MODULE; y += 1) {
         for (let x = 0; x < modules.size * PIXELS_PER_MODULE; x += 1) {
-            if (modules.get(Math.floor(y / PIXELS_PER_MODULE), Math.floor(x / PIXELS_PER_MODULE)))
+            if (modules.get(Math.floor(y / PIXELS_PER_MODULE), Math.floor(x / PIXELS_PER_MODULE))) {
                 pixels[(margin + y) * SIDE + margin + x] = BLACK;
+            }
         }
     }
     return pixels;

@@ -24,8 +24,9 @@ async function putFingerOn(page, { x, y }) {
     await touch('touchStart', [{ x, y }]);
     return {
         async slideTo(endY, steps = 30) {
-            for (let step = 1; step <= steps; step += 1)
+            for (let step = 1; step <= steps; step += 1) {
                 await touch('touchMove', [{ x, y: y + ((endY - y) * step) / steps }]);
+            }
         },
         lift: () => touch('touchEnd', []),
     };

@@ -1,8 +1,8 @@
+import { QUANTITIES } from '../../constants/quantities';
 import { serveControlPage } from '../../dev/gateway/controlPage';
 import { sampleBuilding } from '../../dev/gateway/sampleBuilding';
 import { deviceCode } from '../../dev/gateway/units';
 import { openNodeSocket } from '../../dev/standIns/socket';
-import { QUANTITIES } from '../../constants/quantities';
 import { createConnection } from '../../services/gateway/connection';
 import { gatewayOperations } from '../../services/gateway/operations';
 import { connectSocket } from '../../services/gateway/socket';

@@ -89,13 +89,14 @@ test('whatever arrives, the log gets entries that its table can hold', () =>
         const { logged } = await exchange('read', data);
 
         const text = expect.any(String);
-        for (const entry of logged)
+        for (const entry of logged) {
             expect(entry).toMatchObject({
                 command: text,
                 json: text,
                 payloadHex: text,
                 length: expect.any(Number),
             });
+        }
     }));
 
 test('a status that is accepted never lists a device or an address twice', () =>

@@ -17,8 +17,9 @@ async function findMixUps({ gateway, network }) {
     const mixUps = [];
     for (const device of network.store.getState().devices) {
         const unit = gateway.mesh.unitWithId(device.hwId);
-        if (![nameFor(unit), `Device ${unit.hwId}`].includes(device.name))
+        if (![nameFor(unit), `Device ${unit.hwId}`].includes(device.name)) {
             mixUps.push(`${nameFor(unit)} is called ${device.name}`);
+        }
         for (const sensor of device.sensors) {
             const foreign = (await readingsOf(network, sensor)).filter(
                 (value) => value !== valueFor(unit, sensor.slot),

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useLayoutEffect, useReducer } from 'react';
 import PillButton from '../../../components/PillButton';
+import { useBondQueue, useBonds, useIsFull } from '../../../hooks/useBonds';
 import useGoBack from '../../../hooks/useGoBack';
 import { useDevice } from '../../../hooks/useNetwork';
-import { useBondQueue, useBonds, useIsFull } from '../../../hooks/useBonds';
 import useFlow, { FlowContext } from '../hooks/useFlow';
 import { flowReducer, initialFlow } from '../utils/flowState';
 import BondedStep from './BondedStep';
@@ -70,9 +70,9 @@ export default function AddDeviceFlow({ start, replacesId }) {
     // Goes by way of the summary if any outcome may not have been seen.
     function close() {
         const others = bonds.filter(({ id }) => flow.step !== 'bond' || id !== flow.bondId);
-        if (others.some(({ state }) => flow.isInARow || state !== 'bonded'))
+        if (others.some(({ state }) => flow.isInARow || state !== 'bonded')) {
             dispatch({ type: 'summaryOpened' });
-        else leave();
+        } else leave();
     }
 
     return (

@@ -2,10 +2,10 @@ import { useRouter } from 'expo-router';
 import DeviceGone from '../../../components/DeviceGone';
 import OfflineNotice from '../../../components/OfflineNotice';
 import Sheet from '../../../components/Sheet';
+import { useBonds } from '../../../hooks/useBonds';
 import useGoBack from '../../../hooks/useGoBack';
 import { useDevice, useIsConnected, useNetworkState } from '../../../hooks/useNetwork';
 import { suggestNext } from '../../../services/bonding/bonds';
-import { useBonds } from '../../../hooks/useBonds';
 import MethodList from './MethodList';
 import NetworkFull from './NetworkFull';
 

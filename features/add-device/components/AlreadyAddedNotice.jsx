@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
 import Notice from '../../../components/Notice';
+import { useBonds, useDeviceWithId } from '../../../hooks/useBonds';
 import { bondName, isUnderWay } from '../../../services/bonding/bonds';
 import { isBonded } from '../../../utils/devices';
-import { useBonds, useDeviceWithId } from '../../../hooks/useBonds';
 
 // For a device that is bonded in this network, or is in the queue.
 export default function AlreadyAddedNotice({ hwId }) {

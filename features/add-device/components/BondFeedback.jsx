@@ -2,9 +2,9 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useAdapters } from '../../../hooks/useApp';
+import { useBonds } from '../../../hooks/useBonds';
 import { useIsConnected } from '../../../hooks/useNetwork';
 import { bondName, isUnderWay } from '../../../services/bonding/bonds';
-import { useBonds } from '../../../hooks/useBonds';
 
 const OUTCOMES = {
     bonded: { buzz: 'success', spoken: 'is bonded' },

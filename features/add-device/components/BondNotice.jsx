@@ -1,8 +1,8 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import Notice from '../../../components/Notice';
+import { useBondQueue, useBonds } from '../../../hooks/useBonds';
 import { bondName, hasBonded, hasFailed, isUnconfirmed, isUnderWay } from '../../../services/bonding/bonds';
 import { countOf } from '../../../utils/numbers';
-import { useBondQueue, useBonds } from '../../../hooks/useBonds';
 import { describeCounts } from '../utils/wording';
 
 const DISMISSIBLE = ['bonded', 'failed'];
@@ -28,8 +28,9 @@ export default function BondNotice() {
     const concerned = bonds.filter(has);
     const who = concerned.length === 1 ? bondName(concerned[0]) : countOf(concerned.length, 'device');
     const actions = [{ label: 'Details', onPress: () => router.navigate('/add-device/summary') }];
-    if (bonds.every(({ state }) => DISMISSIBLE.includes(state)))
+    if (bonds.every(({ state }) => DISMISSIBLE.includes(state))) {
         actions.push({ label: 'Dismiss', onPress: () => queue.dismiss(DISMISSIBLE) });
+    }
 
     return (
         <Notice

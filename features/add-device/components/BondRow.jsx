@@ -8,8 +8,8 @@ import Row from '../../../components/Row';
 import ThemedText from '../../../components/ThemedText';
 import Touchable from '../../../components/Touchable';
 import { radii, sizes, spacing } from '../../../constants/theme';
-import { bondName, hasBonded, hasFailed, isWaiting } from '../../../services/bonding/bonds';
 import { useBondQueue, useDeviceWithId, useHolders } from '../../../hooks/useBonds';
+import { bondName, hasBonded, hasFailed, isWaiting } from '../../../services/bonding/bonds';
 import { METHODS } from '../utils/methods';
 import { describeFailure, stageOf } from '../utils/wording';
 

@@ -31,18 +31,20 @@ const BY_BUTTON = {
 };
 
 function BondHint({ hasCode, mustWaitForRadio }) {
-    if (hasCode)
+    if (hasCode) {
         return (
             <Hint icon="key-outline" centered>
                 The device key is sent once and never stored.
             </Hint>
         );
-    if (mustWaitForRadio)
+    }
+    if (mustWaitForRadio) {
         return (
             <Hint icon="clock-outline" color="warning" centered>
                 Wait for the other bonds to finish.
             </Hint>
         );
+    }
     return (
         <Hint icon={METHODS.manual.icon} color="accent" centered>
             Press the device&apos;s button first.

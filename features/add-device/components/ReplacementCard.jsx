@@ -1,5 +1,5 @@
-import DeviceIdentity from '../../../components/DeviceIdentity';
 import Card from '../../../components/Card';
+import DeviceIdentity from '../../../components/DeviceIdentity';
 import Divider from '../../../components/Divider';
 import ThemedText from '../../../components/ThemedText';
 import { isBonded } from '../../../utils/devices';

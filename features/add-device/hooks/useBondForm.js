@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import useAction from '../../../hooks/useAction';
+import { useBondQueue, useBonds, useHolders } from '../../../hooks/useBonds';
 import { useDevice, useIsConnected, useNetwork } from '../../../hooks/useNetwork';
 import { hasFailed, isUnderWay } from '../../../services/bonding/bonds';
 import { addressProblem } from '../../../utils/addresses';
@@ -7,7 +8,6 @@ import { isBonded } from '../../../utils/devices';
 import { nameHolder, nameLength, nameProblem } from '../../../utils/names';
 import { parseWholeNumber } from '../../../utils/numbers';
 import { draftFor } from '../utils/draft';
-import { useBondQueue, useBonds, useHolders } from '../../../hooks/useBonds';
 import useFlow from './useFlow';
 
 // The address and name for a new device. They are checked on every render rather than on every keystroke,

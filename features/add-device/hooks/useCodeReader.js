@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useAdapters } from '../../../hooks/useApp';
+import { useBondQueue } from '../../../hooks/useBonds';
 import { useNetwork } from '../../../hooks/useNetwork';
 import { isUnderWay } from '../../../services/bonding/bonds';
 import { bondedDeviceWithId } from '../../../services/bonding/sendBond';
-import { useBondQueue } from '../../../hooks/useBonds';
 import useFlow from './useFlow';
 
 // What every method does with a parsed code, or with the null that stands for anything else.

@@ -46,22 +46,25 @@ function describeTakenAddress(bond, holders) {
 export function describeFailure(bond, holders) {
     const { kind, code } = bond.error;
     if (code === 'address_in_use') return describeTakenAddress(bond, holders);
-    if (kind === 'offline')
+    if (kind === 'offline') {
         return {
             title: 'Not sent',
             text: 'The link dropped before its turn. Try again once the gateway is connected.',
         };
-    if (kind === 'notCarriedOut')
+    }
+    if (kind === 'notCarriedOut') {
         return {
             title: 'Not bonded',
             text: 'The gateway does not list this device. It is safe to try again.',
         };
+    }
 
     const message = describeError(bond.error);
-    if (code === 'bond_failed' && bond.source === 'manual')
+    if (code === 'bond_failed' && bond.source === 'manual') {
         return {
             ...message,
             text: 'No device answered. Check its power and range, then press its button and try again.',
         };
+    }
     return message;
 }

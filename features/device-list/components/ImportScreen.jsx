@@ -32,7 +32,8 @@ export default function ImportScreen() {
 
     if (choosing.error) return <ChooseFile refusal={UNREADABLE} chooseButton={chooseButton} />;
     if (!list || list.refusal) return <ChooseFile refusal={list?.refusal} chooseButton={chooseButton} />;
-    if (list.problems.length > 0)
+    if (list.problems.length > 0) {
         return <ListProblems problems={list.problems} chooseButton={chooseButton} />;
+    }
     return <ListPreview entries={list.entries} chooseButton={chooseButton} />;
 }

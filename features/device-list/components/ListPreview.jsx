@@ -50,8 +50,9 @@ export default function ListPreview({ entries, chooseButton }) {
     });
     const footer = <PreviewButtons changes={changes} renaming={renaming} chooseButton={chooseButton} />;
 
-    if (nameClashes.length > 0)
+    if (nameClashes.length > 0) {
         return <ListProblems problems={[...nameClashes, ...addressClashes]} chooseButton={chooseButton} />;
+    }
     // The store has the new names a moment before `renamedCount` does.
     if (renames.length === 0 && moves.length === 0 && !renaming.busy) {
         const matchesNone = !devices.some((device) => entries.some(({ hwId }) => hwId === device.hwId));

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import DeviceIdentity from '../../../components/DeviceIdentity';
 import DiscardGuard from '../../../components/DiscardGuard';
 import ErrorNotice from '../../../components/ErrorNotice';
 import ForgetSheet from '../../../components/ForgetSheet';
@@ -14,7 +15,6 @@ import { useIsConnected, useNetwork, useNetworkState } from '../../../hooks/useN
 import { isBonded } from '../../../utils/devices';
 import { cleanName, nameHolder, nameLength, nameProblem } from '../../../utils/names';
 import { renameDevice } from '../services/renameDevice';
-import DeviceIdentity from '../../../components/DeviceIdentity';
 
 export default function RenameForm({ device }) {
     const network = useNetwork();

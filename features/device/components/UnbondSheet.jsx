@@ -1,12 +1,12 @@
 import { AccessibilityInfo } from 'react-native';
 import ConfirmSheet from '../../../components/ConfirmSheet';
+import DeviceIdentity from '../../../components/DeviceIdentity';
 import OfflineNotice from '../../../components/OfflineNotice';
-import { useAdapters } from '../../../hooks/useApp';
 import useAnnouncement from '../../../hooks/useAnnouncement';
+import { useAdapters } from '../../../hooks/useApp';
 import useChange from '../../../hooks/useChange';
 import { useIsConnected, useNetwork } from '../../../hooks/useNetwork';
 import { meansUnreachable, unbondDevice } from '../../../services/network/unbond';
-import DeviceIdentity from '../../../components/DeviceIdentity';
 
 export default function UnbondSheet({ device, onClose }) {
     const { haptics } = useAdapters();

@@ -19,8 +19,9 @@ function toLines(bondedIds, unbondedIds, columns) {
         const [firstId, secondId] = bondedIds.slice(start, start + columns);
         lines.push({ key: firstId, Line: DeviceLine, props: { firstId, secondId, columns } });
     }
-    if (unbondedIds.length > 0)
+    if (unbondedIds.length > 0) {
         lines.push({ key: 'unbonded', Line: UnbondedHeading, props: { deviceIds: unbondedIds } });
+    }
     return [
         ...lines,
         ...unbondedIds.map((deviceId) => ({ key: deviceId, Line: UnbondedRow, props: { deviceId } })),

@@ -1,6 +1,6 @@
-import AddressChange from '../../../components/AddressChange';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import AddressChange from '../../../components/AddressChange';
 import Divider from '../../../components/Divider';
 import Fill from '../../../components/Fill';
 import Icon from '../../../components/Icon';

@@ -1,7 +1,7 @@
-import DeviceIdentity from '../../../components/DeviceIdentity';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import DeviceGone from '../../../components/DeviceGone';
+import DeviceIdentity from '../../../components/DeviceIdentity';
 import DiscardGuard from '../../../components/DiscardGuard';
 import ErrorNotice from '../../../components/ErrorNotice';
 import OfflineNotice from '../../../components/OfflineNotice';

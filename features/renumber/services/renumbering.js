@@ -56,8 +56,9 @@ function createRenumbering(network) {
 
         const devices = network.bondedDevices();
         // A new plan would overwrite the only record of where the earlier one's devices came from.
-        if (!settlesUnfinished && unmetTargets(devices, earlier).length > 0)
+        if (!settlesUnfinished && unmetTargets(devices, earlier).length > 0) {
             throw new RenumberError(EARLIER_UNFINISHED);
+        }
         const { bonds } = bondQueueOf(network).store.getState();
         const problem = bondsProblem(bonds) ?? planProblem(devices, targets);
         if (problem) throw new RenumberError(problem);

@@ -49,8 +49,9 @@ export function planProblem(devices, targets) {
             };
         }
         if (rangeProblem(device, target)) return rangeProblem(device, target);
-        if (targetOf.get(hwId).target !== target || claimants.get(target) === device)
+        if (targetOf.get(hwId).target !== target || claimants.get(target) === device) {
             return { title: `${device.name} is in the plan twice`, text: 'Give each device one address.' };
+        }
         if (claimants.has(target)) {
             return {
                 title: `Address ${target} is given twice`,

@@ -1,5 +1,5 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
-// First, because the library looks for its native half as soon as it is imported.
+// eslint-disable-next-line import/order -- the library looks for its native half as soon as it is imported
 import { reader } from '../../support/nativeNfc';
 import { textRecord } from '../../../dev/standIns/nfc';
 import { nfc } from '../../../services/phone/nfc';
