@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useLayoutEffect, useReducer } from 'react';
+import DeviceGone from '../../../components/DeviceGone';
 import PillButton from '../../../components/PillButton';
 import { useBondQueue, useBonds, useIsFull } from '../../../hooks/useBonds';
 import useGoBack from '../../../hooks/useGoBack';
@@ -29,6 +30,7 @@ function CurrentStep() {
     const replaced = useDevice(flow.replacesId);
     const bond = useBonds().find(({ id }) => id === flow.bondId);
 
+    if (flow.replacesId && !flow.retryId && !replaced) return <DeviceGone />;
     if (flow.step === 'confirm') return <ConfirmStep />;
     if (flow.step === 'read' && isFull && !replaced?.address) {
         return (
