@@ -1,6 +1,5 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import ConfirmSheet from './ConfirmSheet';
 
 // Put on a form's screen, it asks before the screen is left while it `hasChanges`.
@@ -9,10 +8,7 @@ export default function DiscardGuard({ hasChanges, ...words }) {
     const [blocked, setBlocked] = useState(null);
     const [isDiscarded, setIsDiscarded] = useState(false);
 
-    usePreventRemove(hasChanges && !isDiscarded, (navigation) => {
-        Keyboard.dismiss();
-        setBlocked(navigation);
-    });
+    usePreventRemove(hasChanges && !isDiscarded, setBlocked);
 
     function discard() {
         setIsDiscarded(true);

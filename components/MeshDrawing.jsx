@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polygon } from 'react-native-svg';
 import { palette } from '../constants/theme';
+import useIsShort from '../hooks/useIsShort';
 import Icon from './Icon';
 import IconDisc from './IconDisc';
 
@@ -19,11 +20,10 @@ const RING = [
 ];
 const DEVICES = RING.filter((point) => point.icon);
 const RELAYS = RING.filter((point) => !point.icon);
-const SHORT_SCREEN = 700;
 
 // A gateway among its devices. When `empty`, they are only outlines.
 export default function MeshDrawing({ empty }) {
-    const scale = useWindowDimensions().height < SHORT_SCREEN ? 0.66 : 1;
+    const scale = useIsShort() ? 0.66 : 1;
     const dashes = empty ? '3 5' : undefined;
     const at = ({ x, y }) => [styles.spot, { left: x * scale - 50, top: y * scale - 50 }];
 

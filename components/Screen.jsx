@@ -1,9 +1,10 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, sizes, spacing } from '../constants/theme';
 import useIsWide from '../hooks/useIsWide';
 import BackButton from './BackButton';
 import Fill from './Fill';
+import FormScrollView from './FormScrollView';
 import Glow from './Glow';
 import Row from './Row';
 import ThemedText from './ThemedText';
@@ -13,6 +14,7 @@ import ThemedText from './ThemedText';
 //   left, title, right  the header row; `left` is a back button unless given
 //   footer              pinned above the safe area and the keyboard
 //   scrolls             false when the content is a list that scrolls itself, and so sets its own gutter
+//   scrollRef           gets the view that scrolls
 //   fullWidth           true to use all of a wide screen, rather than a centred column
 export default function Screen({
     left = <BackButton />,
@@ -21,7 +23,7 @@ export default function Screen({
     footer,
     scrolls = true,
     fullWidth,
-    onScroll,
+    scrollRef,
     children,
 }) {
     const insets = useSafeAreaInsets();
@@ -62,14 +64,9 @@ export default function Screen({
                     </Row>
                 </Row>
                 {scrolls ? (
-                    <ScrollView
-                        contentContainerStyle={styles.content}
-                        keyboardShouldPersistTaps="handled"
-                        onScroll={onScroll}
-                        scrollEventThrottle={100}
-                    >
+                    <FormScrollView ref={scrollRef} contentContainerStyle={styles.content}>
                         {children}
-                    </ScrollView>
+                    </FormScrollView>
                 ) : (
                     <Fill>{children}</Fill>
                 )}

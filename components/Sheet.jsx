@@ -1,10 +1,13 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import ActionSheet from 'react-native-actions-sheet';
 import { palette, radii, sizes, spacing } from '../constants/theme';
+import useIsShort from '../hooks/useIsShort';
+import useKeyboardHeight from '../hooks/useKeyboardHeight';
 import Fill from './Fill';
 import IconButton from './IconButton';
 import Row from './Row';
+import SheetBody from './SheetBody';
 import ThemedText from './ThemedText';
 
 // A bottom sheet that opens when it is mounted. `onClose` is called once the user has dismissed it.
@@ -13,7 +16,14 @@ export default function Sheet({ title, subtitle, footer, isRoute = false, onClos
     const sheet = useRef(null);
     // The library does not follow a window that changes height, as a tablet's does, so it opens afresh.
     const { height } = useWindowDimensions();
+    const isShort = useIsShort();
+    // On a small phone, the heading and the buttons would fill all the room above the keyboard.
+    const isCramped = useKeyboardHeight() > 0 && isShort;
+    const close = () => sheet.current.hide();
+
     useEffect(() => {
+        // The library does not notice a keyboard that is already up, and would open behind it.
+        Keyboard.dismiss();
         sheet.current.show();
     }, [height]);
 
@@ -35,27 +45,25 @@ export default function Sheet({ title, subtitle, footer, isRoute = false, onClos
             // The library calls this from a timer, even if the sheet has been unmounted meanwhile.
             onClose={() => sheet.current && onClose()}
         >
-            <Row style={styles.header}>
-                <Fill>
-                    <ThemedText type="subtitle" role="heading">
-                        {title}
-                    </ThemedText>
-                    {Boolean(subtitle) && (
-                        <ThemedText type="note" color="inkMuted">
-                            {subtitle}
+            <View collapsable={false} style={styles.content} onAccessibilityEscape={close}>
+                <Row style={[styles.header, isCramped && styles.hidden]}>
+                    <Fill>
+                        <ThemedText type="subtitle" role="heading">
+                            {title}
                         </ThemedText>
-                    )}
-                </Fill>
-                <IconButton icon="close" label="Close" onPress={() => sheet.current.hide()} />
-            </Row>
-            <ScrollView
-                style={styles.body}
-                contentContainerStyle={[styles.section, Boolean(footer) && styles.aboveFooter]}
-                keyboardShouldPersistTaps="handled"
-            >
-                {children}
-            </ScrollView>
-            {Boolean(footer) && <View style={[styles.section, styles.footer]}>{footer}</View>}
+                        {Boolean(subtitle) && (
+                            <ThemedText type="note" color="inkMuted">
+                                {subtitle}
+                            </ThemedText>
+                        )}
+                    </Fill>
+                    <IconButton icon="close" label="Close" onPress={close} />
+                </Row>
+                <SheetBody contentContainerStyle={[styles.section, Boolean(footer) && styles.aboveFooter]}>
+                    {children}
+                </SheetBody>
+                {Boolean(footer) && <View style={[styles.section, styles.footer]}>{footer}</View>}
+            </View>
         </ActionSheet>
     );
 }
@@ -69,8 +77,9 @@ const styles = StyleSheet.create({
         backgroundColor: palette.sheet,
     },
     grip: { width: 36, height: 4, marginTop: spacing.md, backgroundColor: palette.outline },
+    content: { flexShrink: 1 },
+    hidden: { display: 'none' },
     header: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-    body: { flexGrow: 0, flexShrink: 1 },
     section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
     aboveFooter: { paddingBottom: spacing.xs },
     footer: { paddingTop: spacing.md },

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { spacing } from '../constants/theme';
 import { useApp } from '../hooks/useApp';
+import useKeyboardHeight from '../hooks/useKeyboardHeight';
 import Toast from './Toast';
 
 const SHOWN_FOR_MS = 6000;
@@ -13,6 +14,7 @@ export default function ToastHost() {
     const { toasts } = useApp();
     const toast = useStore(toasts.store, (state) => state.toast);
     const insets = useSafeAreaInsets();
+    const clearance = Math.max(ABOVE_PINNED_BUTTON, useKeyboardHeight() + spacing.md);
 
     useEffect(() => {
         if (!toast) return undefined;
@@ -21,7 +23,7 @@ export default function ToastHost() {
     }, [toast, toasts]);
 
     return (
-        <View style={[styles.host, { bottom: insets.bottom + ABOVE_PINNED_BUTTON }]}>
+        <View style={[styles.host, { bottom: insets.bottom + clearance }]}>
             {toast && <Toast {...toast} />}
         </View>
     );

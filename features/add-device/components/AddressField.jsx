@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AddressMap from '../../../components/AddressMap';
 import AddressStepper from '../../../components/AddressStepper';
 import Card from '../../../components/Card';
@@ -44,11 +44,6 @@ export default function AddressField({ value, suggested, holders, problem, onCha
     const alternative = problem && nextFreeAddress(holders, address);
     const choose = (chosen) => onChange(String(chosen));
 
-    function openMap() {
-        Keyboard.dismiss();
-        setIsMapOpen(true);
-    }
-
     return (
         <View style={styles.field}>
             <ThemedText type="note" color="inkSoft" style={styles.label} aria-hidden>
@@ -80,7 +75,7 @@ export default function AddressField({ value, suggested, holders, problem, onCha
                             onPress={() => choose(alternative)}
                         />
                     )}
-                    <PillButton kind="text" compact label="Address map" onPress={openMap} />
+                    <PillButton kind="text" compact label="Address map" onPress={() => setIsMapOpen(true)} />
                 </Row>
             </Card>
             {isMapOpen && (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ErrorNotice from '../../../components/ErrorNotice';
 import Hint from '../../../components/Hint';
 import Notice from '../../../components/Notice';
@@ -7,10 +7,11 @@ import OfflineNotice from '../../../components/OfflineNotice';
 import PageHeading from '../../../components/PageHeading';
 import PillButton from '../../../components/PillButton';
 import { spacing } from '../../../constants/theme';
+import useIsShort from '../../../hooks/useIsShort';
+import useKeyboardHeight from '../../../hooks/useKeyboardHeight';
 import { defaultDeviceName } from '../../../utils/names';
 import useBondForm from '../hooks/useBondForm';
 import useFlow from '../hooks/useFlow';
-import useIsKeyboardUp from '../hooks/useIsKeyboardUp';
 import { METHODS } from '../utils/methods';
 import AddressField from './AddressField';
 import AlreadyAddedNotice from './AlreadyAddedNotice';
@@ -21,8 +22,6 @@ import MethodSwitch from './MethodSwitch';
 import NameField from './NameField';
 import ReplacementCard from './ReplacementCard';
 import StepScreen from './StepScreen';
-
-const SHORT_SCREEN = 740;
 
 const BY_CODE = { title: 'Confirm device', text: 'Check that the ID matches the label.' };
 const BY_BUTTON = {
@@ -64,11 +63,11 @@ export default function ConfirmStep() {
         ? { icon: 'swap-horizontal', label: 'Replace' }
         : { icon: 'link-variant', label: 'Bond' };
     // The ID, address and name must all be in sight when Bond is tapped, so the heading gives way.
-    const isShort = useWindowDimensions().height < SHORT_SCREEN;
+    const isShort = useIsShort();
 
     // The name is the last field, so the rest makes way while the keyboard would cover it.
     const [isNameFocused, setIsNameFocused] = useState(false);
-    const isNaming = useIsKeyboardUp() && isNameFocused;
+    const isNaming = useKeyboardHeight() > 0 && isNameFocused;
 
     return (
         <StepScreen

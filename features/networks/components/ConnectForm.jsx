@@ -1,10 +1,9 @@
 import { useRef } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import PageHeading from '../../../components/PageHeading';
 import PillButton from '../../../components/PillButton';
 import Screen from '../../../components/Screen';
-import { spacing } from '../../../constants/theme';
 import useAnnouncement from '../../../hooks/useAnnouncement';
 import GatewayFinder from './GatewayFinder';
 import NetworkFields from './NetworkFields';
@@ -57,25 +56,15 @@ export default function ConnectForm({ intent, form, flow, search }) {
     );
 
     return (
-        <Screen footer={buttons} scrolls={false}>
-            <ScrollView
-                ref={scroller}
-                contentContainerStyle={styles.content}
-                keyboardShouldPersistTaps="handled"
-            >
-                <PageHeading title={title} text={text} />
-                <NetworkFields form={form} editable={!activity} onSubmit={connect} />
-                <GatewayFinder
-                    search={search}
-                    busyHost={activity && details.host}
-                    onFind={findGateways}
-                    onChoose={connectTo}
-                />
-            </ScrollView>
+        <Screen footer={buttons} scrollRef={scroller}>
+            <PageHeading title={title} text={text} />
+            <NetworkFields form={form} editable={!activity} onSubmit={connect} />
+            <GatewayFinder
+                search={search}
+                busyHost={activity && details.host}
+                onFind={findGateways}
+                onChoose={connectTo}
+            />
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-});

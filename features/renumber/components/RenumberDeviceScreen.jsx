@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import AddressMap from '../../../components/AddressMap';
 import BackButton from '../../../components/BackButton';
 import DeviceGone from '../../../components/DeviceGone';
@@ -23,7 +23,6 @@ import useBondedDevices from '../hooks/useBondedDevices';
 import useSaveAndGoBack from '../hooks/useSaveAndGoBack';
 import { moveDevice } from '../services/moveDevice';
 import AddressUsedNotice from './AddressUsedNotice';
-import { listStyles } from './listStyles';
 
 function CurrentAddress({ address }) {
     return (
@@ -98,54 +97,46 @@ function AddressForm({ device, devices }) {
         <Screen
             left={<BackButton icon="close" label="Close" />}
             title={`Renumber ${device.name}`}
-            scrolls={false}
+            scrollRef={scroller}
             footer={footer}
         >
-            <ScrollView
-                ref={scroller}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={listStyles.content}
-            >
-                <View style={listStyles.heading}>
-                    <OfflineNotice text="Renumbering needs the gateway." />
-                    <Row style={styles.addresses}>
-                        <CurrentAddress address={device.address} />
-                        <TextField
-                            label="New address"
-                            value={text}
-                            suffix={ADDRESS_RANGE_TEXT}
-                            problem={text.trim() === '' ? null : addressProblem(address, [])}
-                            help={address === device.address && !move.busy && 'That is its current address'}
-                            keyboardType="number-pad"
-                            editable={!isLocked}
-                            style={styles.field}
-                            onChangeText={setText}
-                            onSubmitEditing={submit}
-                        />
-                    </Row>
-                    {holder && (
-                        <AddressUsedNotice
-                            device={device}
-                            holder={holder}
-                            holders={holders}
-                            canSwap={devices.includes(holder)}
-                            onPick={pick}
-                        />
-                    )}
-                    {isConnected && !device.online && (
-                        <Hint icon="access-point-off" color="warning">
-                            This device is offline. It must answer to move.
-                        </Hint>
-                    )}
-                </View>
-                <AddressMap
+            <OfflineNotice text="Renumbering needs the gateway." />
+            <Row style={styles.addresses}>
+                <CurrentAddress address={device.address} />
+                <TextField
+                    label="New address"
+                    value={text}
+                    suffix={ADDRESS_RANGE_TEXT}
+                    problem={text.trim() === '' ? null : addressProblem(address, [])}
+                    help={address === device.address && !move.busy && 'That is its current address'}
+                    keyboardType="number-pad"
+                    editable={!isLocked}
+                    style={styles.field}
+                    onChangeText={setText}
+                    onSubmitEditing={submit}
+                />
+            </Row>
+            {holder && (
+                <AddressUsedNotice
+                    device={device}
+                    holder={holder}
                     holders={holders}
-                    current={device.address}
-                    chosen={address}
-                    disabled={isLocked}
+                    canSwap={devices.includes(holder)}
                     onPick={pick}
                 />
-            </ScrollView>
+            )}
+            {isConnected && !device.online && (
+                <Hint icon="access-point-off" color="warning">
+                    This device is offline. It must answer to move.
+                </Hint>
+            )}
+            <AddressMap
+                holders={holders}
+                current={device.address}
+                chosen={address}
+                disabled={isLocked}
+                onPick={pick}
+            />
         </Screen>
     );
 }
