@@ -1,9 +1,7 @@
 import { describeError } from '../services/errorMessages';
-import Notice from './Notice';
+import ProblemNotice from './ProblemNotice';
 
 // Draws nothing without an `error`.
 export default function ErrorNotice({ error, actions }) {
-    return error ? (
-        <Notice tone="danger" icon="alert-circle-outline" actions={actions} {...describeError(error)} />
-    ) : null;
+    return <ProblemNotice problem={error && describeError(error)} actions={actions} />;
 }

@@ -2,8 +2,8 @@ import useAction from '../hooks/useAction';
 import { useApp } from '../hooks/useApp';
 import { exportDeviceList } from '../services/deviceList/exportDeviceList';
 import { describeError } from '../services/errorMessages';
-import Notice from './Notice';
 import PillButton from './PillButton';
+import ProblemNotice from './ProblemNotice';
 
 // For use in a sheet, which covers toasts, so a failure is shown in place.
 export default function ExportDeviceListButton({ networkId }) {
@@ -12,14 +12,9 @@ export default function ExportDeviceListButton({ networkId }) {
 
     return (
         <>
-            {error && (
-                <Notice
-                    tone="danger"
-                    icon="alert-circle-outline"
-                    title="The list was not exported"
-                    text={describeError(error).text}
-                />
-            )}
+            <ProblemNotice
+                problem={error && { ...describeError(error), title: 'The list was not exported' }}
+            />
             <PillButton
                 kind="tinted"
                 compact

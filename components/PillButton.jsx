@@ -15,11 +15,13 @@ const LABEL_COLORS = {
 };
 
 // `kind` is a key of LABEL_COLORS. A `busy` button keeps its look, shows a spinner and ignores taps.
+// Two that `grow` share a Row that `wraps`, or take a line each if their labels need it.
 export default function PillButton({
     label,
     icon,
     kind = 'gradient',
     compact,
+    grow,
     disabled,
     busy,
     style,
@@ -33,7 +35,7 @@ export default function PillButton({
             aria-label={label}
             aria-busy={busy}
             disabled={Boolean(disabled || busy)}
-            style={[styles.pill, compact && styles.compact, styles[look], style]}
+            style={[styles.pill, compact && styles.compact, grow && styles.grow, styles[look], style]}
             {...touchableProps}
         >
             {look === 'gradient' && <Gradient />}
@@ -54,11 +56,13 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
         minHeight: sizes.control,
         minWidth: sizes.touch,
+        maxWidth: '100%',
         paddingHorizontal: spacing.lg,
         paddingVertical: spacing.sm,
         borderRadius: radii.round,
     },
     compact: { minHeight: sizes.touch, gap: spacing.dense },
+    grow: { flexGrow: 1, minWidth: '45%' },
     gradient: { backgroundColor: palette.actionDeep, boxShadow: `0 6px 20px ${palette.actionShadow}` },
     quiet: { backgroundColor: palette.raised, borderWidth: 1, borderColor: palette.divider },
     tinted: { backgroundColor: palette.selected },

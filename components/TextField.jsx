@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { fonts, palette, radii, sizes, spacing } from '../constants/theme';
 import useAnnouncement from '../hooks/useAnnouncement';
+import FieldLabel from './FieldLabel';
 import Row from './Row';
 import ThemedText from './ThemedText';
 
@@ -33,9 +34,7 @@ export default function TextField({
 
     return (
         <View style={[styles.field, style]}>
-            <ThemedText type="note" color="inkSoft" style={styles.label} aria-hidden>
-                {label}
-            </ThemedText>
+            <FieldLabel>{label}</FieldLabel>
             <Row gap={0} style={[styles.box, isFocused && styles.focused, Boolean(problem) && styles.wrong]}>
                 <TextInput
                     aria-label={label}
@@ -70,7 +69,6 @@ export default function TextField({
 
 const styles = StyleSheet.create({
     field: { gap: spacing.dense },
-    label: { fontFamily: fonts.medium, paddingHorizontal: spacing.xs },
     // The padding makes up for the thinner border, so that the text stays still when focus comes.
     box: {
         padding: 1,

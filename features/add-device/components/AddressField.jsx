@@ -1,39 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AddressMap from '../../../components/AddressMap';
 import AddressStepper from '../../../components/AddressStepper';
 import Card from '../../../components/Card';
+import FieldLabel from '../../../components/FieldLabel';
 import Hint from '../../../components/Hint';
-import Notice from '../../../components/Notice';
 import PillButton from '../../../components/PillButton';
 import Row from '../../../components/Row';
-import Sheet from '../../../components/Sheet';
-import ThemedText from '../../../components/ThemedText';
-import { fonts, spacing } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
 import useAnnouncement from '../../../hooks/useAnnouncement';
-import { addressProblem, nextFreeAddress } from '../../../utils/addresses';
+import { nextFreeAddress } from '../../../utils/addresses';
 import { parseWholeNumber } from '../../../utils/numbers';
-
-function MapSheet({ holders, chosen, onChoose, onClose }) {
-    const [refusal, setRefusal] = useState(null);
-
-    function pick(address) {
-        const problem = addressProblem(address, holders);
-        if (problem) return setRefusal(problem);
-        onChoose(address);
-        return onClose();
-    }
-
-    return (
-        <Sheet
-            title="Address map"
-            footer={refusal && <Notice icon="information-outline" title={refusal} />}
-            onClose={onClose}
-        >
-            <AddressMap holders={holders} chosen={chosen} onPick={pick} />
-        </Sheet>
-    );
-}
+import AddressMapSheet from './AddressMapSheet';
 
 // `value` is text. `suggested` is the address that the form started with.
 export default function AddressField({ value, suggested, holders, problem, onChange }) {
@@ -46,9 +23,7 @@ export default function AddressField({ value, suggested, holders, problem, onCha
 
     return (
         <View style={styles.field}>
-            <ThemedText type="note" color="inkSoft" style={styles.label} aria-hidden>
-                Address
-            </ThemedText>
+            <FieldLabel>Address</FieldLabel>
             <Card style={styles.card}>
                 <AddressStepper
                     value={value}
@@ -79,7 +54,7 @@ export default function AddressField({ value, suggested, holders, problem, onCha
                 </Row>
             </Card>
             {isMapOpen && (
-                <MapSheet
+                <AddressMapSheet
                     holders={holders}
                     chosen={address}
                     onChoose={choose}
@@ -92,6 +67,5 @@ export default function AddressField({ value, suggested, holders, problem, onCha
 
 const styles = StyleSheet.create({
     field: { gap: spacing.dense },
-    label: { fontFamily: fonts.medium, paddingHorizontal: spacing.xs },
     card: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

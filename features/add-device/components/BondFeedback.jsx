@@ -1,6 +1,6 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import KeepAwake from '../../../components/KeepAwake';
 import { useAdapters } from '../../../hooks/useApp';
 import { useBonds } from '../../../hooks/useBonds';
 import { useIsConnected } from '../../../hooks/useNetwork';
@@ -11,11 +11,6 @@ const OUTCOMES = {
     failed: { buzz: 'error', spoken: 'was not bonded' },
     unconfirmed: { buzz: 'warning', spoken: 'needs to be confirmed' },
 };
-
-function KeepAwake() {
-    useKeepAwake('bonding', { suppressDeactivateWarnings: true });
-    return null;
-}
 
 // On whichever screen the user is: keeps the phone awake while bonds run, and makes each outcome felt.
 export default function BondFeedback() {
@@ -37,5 +32,5 @@ export default function BondFeedback() {
         AccessibilityInfo.announceForAccessibility(`${bondName(ended)} ${spoken}`);
     }, [bonds, haptics]);
 
-    return isConnected && bonds.some(isUnderWay) && <KeepAwake />;
+    return isConnected && bonds.some(isUnderWay) && <KeepAwake job="bonding" />;
 }

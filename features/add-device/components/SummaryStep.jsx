@@ -1,4 +1,5 @@
 import { SectionList, StyleSheet, View } from 'react-native';
+import { listStyles } from '../../../components/listStyles';
 import OfflineNotice from '../../../components/OfflineNotice';
 import PageHeading from '../../../components/PageHeading';
 import PillButton from '../../../components/PillButton';
@@ -44,10 +45,10 @@ export default function SummaryStep() {
             <PillButton
                 kind="quiet"
                 label="Add another"
-                style={styles.button}
+                grow
                 onPress={() => dispatch({ type: 'nextWanted', method, isInARow: bonds.some(isUnderWay) })}
             />
-            <PillButton label="Done" style={styles.button} onPress={leave} />
+            <PillButton label="Done" grow onPress={leave} />
         </Row>
     );
     const heading = (
@@ -67,7 +68,7 @@ export default function SummaryStep() {
             <SectionList
                 sections={sections}
                 stickySectionHeadersEnabled={false}
-                contentContainerStyle={styles.list}
+                contentContainerStyle={[listStyles.content, styles.list]}
                 ListHeaderComponent={heading}
                 renderSectionHeader={({ section }) => (
                     <View style={styles.section}>
@@ -81,8 +82,7 @@ export default function SummaryStep() {
 }
 
 const styles = StyleSheet.create({
-    list: { gap: spacing.dense, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+    list: { gap: spacing.dense },
     heading: { gap: spacing.sm },
     section: { paddingTop: spacing.sm },
-    button: { flexGrow: 1, minWidth: 120 },
 });

@@ -1,9 +1,9 @@
 import Card from '../../../components/Card';
 import FactRow from '../../../components/FactRow';
 import Hint from '../../../components/Hint';
-import Notice from '../../../components/Notice';
 import PageHeading from '../../../components/PageHeading';
 import PillButton from '../../../components/PillButton';
+import ProblemNotice from '../../../components/ProblemNotice';
 import Screen from '../../../components/Screen';
 import SectionHeading from '../../../components/SectionHeading';
 import { FIRST_ADDRESS, LAST_ADDRESS, MAX_NAME_LENGTH } from '../../../constants/limits';
@@ -16,7 +16,7 @@ export default function ChooseFile({ refusal, chooseButton }) {
                 title="Import device list"
                 text="Name and renumber devices from a CSV file. You see every change first."
             />
-            {refusal && <Notice tone="danger" icon="alert-circle-outline" {...refusal} />}
+            <ProblemNotice problem={refusal} />
             <SectionHeading title="Columns" />
             <Card>
                 <FactRow label="ID" value="8 hex digits" />

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card';
+import { listStyles } from '../../../components/listStyles';
 import SectionHeading from '../../../components/SectionHeading';
 import { radii, spacing } from '../../../constants/theme';
 
@@ -32,14 +33,13 @@ export default function RowList({ sections, children }) {
             stickySectionHeadersEnabled={false}
             initialNumToRender={16}
             windowSize={7}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={listStyles.content}
             ListHeaderComponent={<View style={styles.top}>{children}</View>}
         />
     );
 }
 
 const styles = StyleSheet.create({
-    content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },
     top: { gap: spacing.md },
     row: { gap: 0, marginTop: spacing.dense, padding: spacing.md, borderRadius: radii.row },
     sectionHeading: { paddingTop: spacing.lg, paddingBottom: spacing.xs },

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { listStyles } from '../../../components/listStyles';
 import Notice from '../../../components/Notice';
 import OfflineNotice from '../../../components/OfflineNotice';
 import Screen from '../../../components/Screen';
@@ -56,7 +57,7 @@ export default function DeviceDetails({ device, onUnbond, onForget }) {
                 windowSize={3}
                 ListHeaderComponent={top}
                 ListFooterComponent={bottom}
-                contentContainerStyle={styles.content}
+                contentContainerStyle={listStyles.content}
                 onScroll={({ nativeEvent }) =>
                     setIsNameScrolledAway(nativeEvent.contentOffset.y > typeScale.title.lineHeight)
                 }
@@ -66,6 +67,5 @@ export default function DeviceDetails({ device, onUnbond, onForget }) {
 }
 
 const styles = StyleSheet.create({
-    content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
     section: { gap: spacing.md, paddingBottom: spacing.md },
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
-import Outcome from '../../../components/Outcome';
+import { listStyles } from '../../../components/listStyles';
+import NoMatchingDevices from '../../../components/NoMatchingDevices';
 import { palette, spacing } from '../../../constants/theme';
 import useIsWide from '../../../hooks/useIsWide';
 import { useNetwork, useNetworkState } from '../../../hooks/useNetwork';
@@ -62,8 +63,9 @@ export default function DeviceList({ heading, search }) {
             initialNumToRender={6}
             maxToRenderPerBatch={6}
             windowSize={7}
+            keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[listStyles.content, styles.content]}
             refreshControl={
                 <RefreshControl
                     refreshing={isRefreshing}
@@ -79,19 +81,13 @@ export default function DeviceList({ heading, search }) {
                     <DeviceCounts shownCount={bondedIds.length} />
                 </View>
             }
-            ListEmptyComponent={
-                <Outcome title="No matches" text="Try part of a name, an address or a device ID." />
-            }
+            ListEmptyComponent={NoMatchingDevices}
         />
     );
 }
 
 const styles = StyleSheet.create({
-    content: {
-        paddingHorizontal: spacing.gutter,
-        paddingTop: spacing.xs,
-        paddingBottom: CLEAR_OF_ADD_BUTTON,
-    },
+    content: { paddingBottom: CLEAR_OF_ADD_BUTTON },
     heading: { gap: spacing.md, paddingBottom: spacing.sm },
     line: { paddingBottom: spacing.md },
 });

@@ -5,6 +5,7 @@ import Card from '../../../components/Card';
 import Fill from '../../../components/Fill';
 import Hint from '../../../components/Hint';
 import Icon from '../../../components/Icon';
+import NoMatchingDevices from '../../../components/NoMatchingDevices';
 import Row from '../../../components/Row';
 import SearchField from '../../../components/SearchField';
 import Sheet from '../../../components/Sheet';
@@ -58,9 +59,7 @@ export default function DeviceFilterSheet({ hwId, onChoose, onClose }) {
             {found.length > MOST_LISTED && (
                 <Hint>Search to find the other {found.length - MOST_LISTED}.</Hint>
             )}
-            {found.length === 0 && search !== '' && (
-                <Hint>No matches. Try part of a name, an address or a device ID.</Hint>
-            )}
+            {found.length === 0 && search !== '' && <NoMatchingDevices />}
         </Sheet>
     );
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import PillButton from '../../../components/PillButton';
 import Row from '../../../components/Row';
 import Segments from '../../../components/Segments';
@@ -34,7 +33,7 @@ export default function LogFilters({ filter, onChange }) {
                     icon="filter-variant"
                     label={deviceName ?? 'All devices'}
                     accessibilityHint="Filters the log by device"
-                    style={styles.device}
+                    grow
                     onPress={() => setIsChoosingDevice(true)}
                 />
                 <Row gap={spacing.sm}>
@@ -64,7 +63,3 @@ export default function LogFilters({ filter, onChange }) {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    device: { flexGrow: 1, maxWidth: '100%' },
-});

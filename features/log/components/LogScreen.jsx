@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import ErrorNotice from '../../../components/ErrorNotice';
 import IconButton from '../../../components/IconButton';
+import { listStyles } from '../../../components/listStyles';
 import PillButton from '../../../components/PillButton';
 import Screen from '../../../components/Screen';
 import Spinner from '../../../components/Spinner';
@@ -75,7 +76,7 @@ export default function LogScreen() {
                 renderItem={({ item }) => <LogRow entry={item} time={formatToTheSecond(item.at, now)} />}
                 windowSize={7}
                 keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
+                contentContainerStyle={[listStyles.content, styles.content]}
                 onEndReached={loadOlder}
                 ListHeaderComponent={
                     <View style={styles.filters}>
@@ -106,12 +107,7 @@ export default function LogScreen() {
 }
 
 const styles = StyleSheet.create({
-    content: {
-        flexGrow: 1,
-        paddingHorizontal: spacing.gutter,
-        paddingTop: spacing.xs,
-        paddingBottom: sizes.touch,
-    },
+    content: { flexGrow: 1, paddingBottom: sizes.touch },
     filters: { gap: spacing.sm, paddingBottom: spacing.md },
     newer: { position: 'absolute', bottom: 0, alignSelf: 'center' },
 });

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { listStyles } from '../../../components/listStyles';
 import Outcome from '../../../components/Outcome';
 import PageHeading from '../../../components/PageHeading';
 import SearchField from '../../../components/SearchField';
@@ -39,7 +40,7 @@ export default function NetworkList({ networks, onDelete }) {
             windowSize={7}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.list}
+            contentContainerStyle={[listStyles.content, styles.list]}
             ListHeaderComponent={
                 <View style={styles.heading}>
                     <PageHeading title="Networks" />
@@ -54,6 +55,6 @@ export default function NetworkList({ networks, onDelete }) {
 }
 
 const styles = StyleSheet.create({
-    list: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
+    list: { gap: spacing.md },
     heading: { gap: spacing.sm },
 });

@@ -1,6 +1,5 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import EmptyState from '../../../components/EmptyState';
 import ErrorNotice from '../../../components/ErrorNotice';
 import Hint from '../../../components/Hint';
@@ -67,8 +66,8 @@ export default function NetworksScreen() {
 
     const buttons = (
         <Row wraps>
-            <PillButton label="Create" kind="quiet" style={styles.half} {...create} />
-            <PillButton label="Connect" style={styles.half} {...connect} />
+            <PillButton label="Create" kind="quiet" grow {...create} />
+            <PillButton label="Connect" grow {...connect} />
         </Row>
     );
     return (
@@ -80,7 +79,3 @@ export default function NetworksScreen() {
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    half: { flexGrow: 1, flexBasis: 120 },
-});

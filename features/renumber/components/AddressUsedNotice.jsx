@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
+import ProblemNotice from '../../../components/ProblemNotice';
 import { useIsConnected, useNetwork } from '../../../hooks/useNetwork';
 import { setRenumberDraft } from '../../../services/network/renumberDraft';
 import { addressProblem, nextFreeAddress } from '../../../utils/addresses';
 import { swapDraft } from '../utils/drafts';
-import ProblemNotice from './ProblemNotice';
 
 // Refuses to give `device` the address of `holder`, and offers the ways round it.
 // `canSwap` is false while the holder is still waiting to be bonded.

@@ -1,9 +1,10 @@
 import { useDeferredValue, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import EmptyState from '../../../components/EmptyState';
+import { listStyles } from '../../../components/listStyles';
 import MeshDrawing from '../../../components/MeshDrawing';
+import NoMatchingDevices from '../../../components/NoMatchingDevices';
 import OfflineNotice from '../../../components/OfflineNotice';
-import Outcome from '../../../components/Outcome';
 import PillButton from '../../../components/PillButton';
 import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
@@ -15,7 +16,6 @@ import { deviceLine, linesWithGaps } from '../utils/addressLines';
 import { closeGapsDraft, swapDraft } from '../utils/drafts';
 import AddressRow from './AddressRow';
 import GapLine from './GapLine';
-import { listStyles } from './listStyles';
 import NumberFromSheet from './NumberFromSheet';
 import RenumberNotice from './RenumberNotice';
 import SelectionBar from './SelectionBar';
@@ -93,6 +93,7 @@ export default function AddressesScreen({ listActions }) {
                 renderItem={renderLine}
                 initialNumToRender={14}
                 windowSize={7}
+                keyboardDismissMode="on-drag"
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={listStyles.content}
                 ListHeaderComponent={
@@ -103,9 +104,7 @@ export default function AddressesScreen({ listActions }) {
                         <RenumberNotice />
                     </View>
                 }
-                ListEmptyComponent={
-                    <Outcome title="No matches" text="Try part of a name, an address or a device ID." />
-                }
+                ListEmptyComponent={NoMatchingDevices}
             />
             {isNumbering && (
                 <NumberFromSheet

@@ -1,7 +1,7 @@
 import { FlatList, View } from 'react-native';
 import Hint from '../../../components/Hint';
+import { listStyles } from '../../../components/listStyles';
 import SectionHeading from '../../../components/SectionHeading';
-import { listStyles } from './listStyles';
 import PlanRow from './PlanRow';
 
 // `children` go above the rows, and `hint` below them.

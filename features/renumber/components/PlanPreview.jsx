@@ -3,6 +3,7 @@ import ErrorNotice from '../../../components/ErrorNotice';
 import Notice from '../../../components/Notice';
 import OfflineNotice from '../../../components/OfflineNotice';
 import PageHeading from '../../../components/PageHeading';
+import ProblemNotice from '../../../components/ProblemNotice';
 import Screen from '../../../components/Screen';
 import useAction from '../../../hooks/useAction';
 import { useAdapters } from '../../../hooks/useApp';
@@ -18,7 +19,6 @@ import { previewRows } from '../utils/planRows';
 import DelayedButton from './DelayedButton';
 import PlanList from './PlanList';
 import PlanSummary from './PlanSummary';
-import ProblemNotice from './ProblemNotice';
 import RenumberNotice from './RenumberNotice';
 
 // Planned anew from the stored devices at each change, so it follows the gateway while it is open.

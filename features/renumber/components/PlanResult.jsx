@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
 import Notice from '../../../components/Notice';
 import OfflineNotice from '../../../components/OfflineNotice';
 import PageHeading from '../../../components/PageHeading';
 import PillButton from '../../../components/PillButton';
+import ProblemNotice from '../../../components/ProblemNotice';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import useGoBack from '../../../hooks/useGoBack';
@@ -17,7 +17,6 @@ import { arrivalsIn, unmetTargets } from '../utils/planner';
 import { resultRows } from '../utils/planRows';
 import DelayedButton from './DelayedButton';
 import PlanList from './PlanList';
-import ProblemNotice from './ProblemNotice';
 
 // The title of one step's error, such as "Nothing changed", would seem to speak of the whole plan.
 function describeFailure({ error, journeys, activeHwId }) {
@@ -41,11 +40,11 @@ function Finished({ run, devices }) {
                     icon="arrow-u-left-top"
                     label="Undo"
                     disabled={!isConnected}
-                    style={styles.half}
+                    grow
                     onPress={() => openPlan(undo)}
                 />
             )}
-            <DelayedButton label="Done" style={styles.half} onPress={goBack} />
+            <DelayedButton label="Done" grow onPress={goBack} />
         </Row>
     );
 
@@ -71,8 +70,8 @@ function CutShort({ run, devices }) {
     const footer = (
         <>
             <Row wraps>
-                <PillButton kind="quiet" compact style={styles.half} {...putBack} />
-                <PillButton kind="quiet" compact style={styles.half} {...leaveAsIs} />
+                <PillButton kind="quiet" compact grow {...putBack} />
+                <PillButton kind="quiet" compact grow {...leaveAsIs} />
             </Row>
             <PillButton {...resume} />
         </>
@@ -108,7 +107,3 @@ export default function PlanResult() {
     const Result = run.state === 'finished' ? Finished : CutShort;
     return <Result run={run} devices={useBondedDevices()} />;
 }
-
-const styles = StyleSheet.create({
-    half: { flexGrow: 1, flexBasis: 120 },
-});

@@ -1,9 +1,9 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import BackButton from '../../../components/BackButton';
 import Card from '../../../components/Card';
 import ConfirmSheet from '../../../components/ConfirmSheet';
+import KeepAwake from '../../../components/KeepAwake';
 import OfflineNotice from '../../../components/OfflineNotice';
 import PageHeading from '../../../components/PageHeading';
 import ProgressLine from '../../../components/ProgressLine';
@@ -19,12 +19,6 @@ import PlanList from './PlanList';
 import PlanRow from './PlanRow';
 
 const IF_YOU_STOP = 'If you stop, devices that have already moved keep their new address.';
-
-function KeepAwake() {
-    // Android refuses to release the lock once its activity has gone, which is of no concern here.
-    useKeepAwake('renumbering', { suppressDeactivateWarnings: true });
-    return null;
-}
 
 // It names the step under way, whose row may be far down a long list.
 function Progress() {
@@ -87,7 +81,7 @@ export default function PlanRunning() {
                 />
             }
         >
-            {isConnected && <KeepAwake />}
+            {isConnected && <KeepAwake job="renumbering" />}
             <PlanList rows={journeys} RowComponent={RunningRow} hint={IF_YOU_STOP}>
                 <PageHeading title="Renumbering" text="Keep Hopwise open until this finishes." />
                 <OfflineNotice text="The last step will be checked when the gateway is back." />

@@ -1,19 +1,16 @@
 import { useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import AddressMap from '../../../components/AddressMap';
 import BackButton from '../../../components/BackButton';
 import DeviceGone from '../../../components/DeviceGone';
 import ErrorNotice from '../../../components/ErrorNotice';
 import Hint from '../../../components/Hint';
-import Icon from '../../../components/Icon';
-import NumberTag from '../../../components/NumberTag';
 import OfflineNotice from '../../../components/OfflineNotice';
 import PillButton from '../../../components/PillButton';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import TextField from '../../../components/TextField';
 import ThemedText from '../../../components/ThemedText';
-import { fonts, radii, sizes, spacing } from '../../../constants/theme';
 import { useBonds } from '../../../hooks/useBonds';
 import { useIsConnected, useNetwork } from '../../../hooks/useNetwork';
 import { holdersAmong } from '../../../services/bonding/bonds';
@@ -23,26 +20,7 @@ import useBondedDevices from '../hooks/useBondedDevices';
 import useSaveAndGoBack from '../hooks/useSaveAndGoBack';
 import { moveDevice } from '../services/moveDevice';
 import AddressUsedNotice from './AddressUsedNotice';
-
-function CurrentAddress({ address }) {
-    return (
-        <View style={styles.current}>
-            <ThemedText type="note" color="inkSoft" style={styles.currentLabel} aria-hidden>
-                Current
-            </ThemedText>
-            <Row>
-                <NumberTag
-                    number={address}
-                    label={`Current address ${address}`}
-                    tone="old"
-                    type="subtitle"
-                    style={styles.currentTag}
-                />
-                <Icon name="arrow-right" color="inkMuted" />
-            </Row>
-        </View>
-    );
-}
+import CurrentAddress from './CurrentAddress';
 
 function AddressForm({ device, devices }) {
     const network = useNetwork();
@@ -149,8 +127,5 @@ export default function RenumberDeviceScreen({ deviceId }) {
 
 const styles = StyleSheet.create({
     addresses: { alignItems: 'flex-start' },
-    current: { gap: spacing.dense },
-    currentLabel: { fontFamily: fonts.medium, paddingHorizontal: spacing.xs },
-    currentTag: { minWidth: 76, minHeight: sizes.control, borderRadius: radii.card },
     field: { flex: 1 },
 });

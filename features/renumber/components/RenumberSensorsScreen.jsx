@@ -69,7 +69,7 @@ function SensorOrderForm({ device }) {
                     icon="arrow-u-left-top"
                     label="Reset"
                     disabled={changedCount === 0 || save.busy}
-                    style={styles.half}
+                    grow
                     onPress={() => setSensorIds([])}
                 />
                 <PillButton
@@ -77,7 +77,7 @@ function SensorOrderForm({ device }) {
                     label={save.isChecking ? 'Checking…' : 'Save'}
                     disabled={!save.busy && (changedCount === 0 || !isConnected)}
                     busy={save.busy}
-                    style={styles.half}
+                    grow
                     onPress={save.run}
                 />
             </Row>
@@ -114,6 +114,5 @@ export default function RenumberSensorsScreen({ deviceId }) {
 }
 
 const styles = StyleSheet.create({
-    half: { flexGrow: 1 },
     indexesHeading: { paddingRight: sizes.touch },
 });

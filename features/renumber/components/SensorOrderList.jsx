@@ -3,9 +3,9 @@ import { AccessibilityInfo, View } from 'react-native';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 import Hint from '../../../components/Hint';
+import { listStyles } from '../../../components/listStyles';
 import { useAdapters } from '../../../hooks/useApp';
 import { describeQuantity } from '../../../utils/readings';
-import { listStyles } from './listStyles';
 import SensorOrderRow from './SensorOrderRow';
 
 // The library would otherwise fade the lifted row, and its text with it.

@@ -1,4 +1,4 @@
-import Notice from '../../../components/Notice';
+import Notice from './Notice';
 
 // `problem` is { title, text }. Draws nothing without one.
 export default function ProblemNotice({ problem, actions }) {

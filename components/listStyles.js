@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../../constants/theme';
+import { spacing } from '../constants/theme';
 
 // For the lists that fill a Screen and scroll by themselves.
 export const listStyles = StyleSheet.create({

@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+import { fonts, spacing } from '../constants/theme';
+import ThemedText from './ThemedText';
+
+// Hidden from screen readers, which get the name from the field itself.
+export default function FieldLabel({ children }) {
+    return (
+        <ThemedText type="note" color="inkSoft" style={styles.label} aria-hidden>
+            {children}
+        </ThemedText>
+    );
+}
+
+const styles = StyleSheet.create({
+    label: { fontFamily: fonts.medium, paddingHorizontal: spacing.xs },
+});
