@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { palette, radii, sizes } from '../constants/theme';
+import { maxTextScale, palette, radii, sizes } from '../constants/theme';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
@@ -35,7 +35,12 @@ export default function AddressMapCell({ address, holder, isCurrent, isChosen, d
             style={[styles.cell, cellLooks[look]]}
             onPress={onPress}
         >
-            <ThemedText type="bodyStrong" color={TEXT_COLORS[look]} maxFontSizeMultiplier={1.5} tabular>
+            <ThemedText
+                type="bodyStrong"
+                color={TEXT_COLORS[look]}
+                maxFontSizeMultiplier={maxTextScale.tight}
+                tabular
+            >
                 {address}
             </ThemedText>
         </Touchable>

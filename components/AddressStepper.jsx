@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { COORDINATOR_ADDRESS } from '../constants/limits';
-import { palette, radii, sizes, typeScale } from '../constants/theme';
+import { maxTextScale, palette, radii, sizes, typeScale } from '../constants/theme';
 import { useAdapters } from '../hooks/useApp';
 import { freeAddresses } from '../utils/addresses';
 import { parseWholeNumber } from '../utils/numbers';
@@ -36,7 +36,7 @@ export default function AddressStepper({ label = 'Address', value, holders, wron
                 inputMode="numeric"
                 enterKeyHint="done"
                 keyboardAppearance="dark"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxTextScale.title}
                 selectTextOnFocus
                 selectionColor={palette.accent}
                 style={[styles.input, isFocused && styles.focused, wrong && styles.wrong]}

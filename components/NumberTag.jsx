@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { palette, spacing } from '../constants/theme';
+import { maxTextScale, palette, spacing } from '../constants/theme';
 import ThemedText from './ThemedText';
 
 const TONES = {
@@ -12,7 +12,13 @@ export default function NumberTag({ number, label, tone, type, style }) {
     const { ground, color } = TONES[tone];
     return (
         <View style={[styles.tag, { backgroundColor: palette[ground] }, style]}>
-            <ThemedText type={type} color={color} tabular aria-label={label}>
+            <ThemedText
+                type={type}
+                color={color}
+                tabular
+                maxFontSizeMultiplier={maxTextScale.tight}
+                aria-label={label}
+            >
                 {number}
             </ThemedText>
         </View>

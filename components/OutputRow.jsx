@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { MAX_DIMMER_LEVEL } from '../constants/limits';
-import { spacing } from '../constants/theme';
+import { maxTextScale, spacing } from '../constants/theme';
 import { useApp } from '../hooks/useApp';
 import { useIsConnected, useNetwork, useNetworkState } from '../hooks/useNetwork';
 import { setOutput } from '../services/network/outputs';
@@ -50,7 +50,7 @@ export default function OutputRow({ device, output }) {
                     <ThemedText color={disabled ? 'inkSoft' : 'ink'}>{label}</ThemedText>
                 </Fill>
                 {isPending && <Spinner label="Sending" />}
-                <ThemedText type="note" color="inkSoft" tabular>
+                <ThemedText type="note" color="inkSoft" tabular maxFontSizeMultiplier={maxTextScale.tight}>
                     {value > 0 ? onText : 'Off'}
                 </ThemedText>
                 <Toggle

@@ -6,8 +6,8 @@ import BackButton from './BackButton';
 import Fill from './Fill';
 import FormScrollView from './FormScrollView';
 import Glow from './Glow';
-import Row from './Row';
-import ThemedText from './ThemedText';
+import ScreenHeader from './ScreenHeader';
+import { PinnedText } from './ThemedText';
 
 // The frame of every screen.
 //
@@ -44,25 +44,7 @@ export default function Screen({
         >
             {!isWide && <Glow />}
             <Fill style={[safeArea, !fullWidth && styles.column]}>
-                <Row gap={spacing.sm} style={styles.header}>
-                    <Row gap={spacing.sm} style={styles.side}>
-                        {left}
-                    </Row>
-                    {Boolean(title) && (
-                        <ThemedText
-                            type="label"
-                            role="heading"
-                            numberOfLines={1}
-                            ellipsizeMode="middle"
-                            style={styles.title}
-                        >
-                            {title}
-                        </ThemedText>
-                    )}
-                    <Row gap={spacing.sm} style={[styles.side, styles.right]}>
-                        {right}
-                    </Row>
-                </Row>
+                <ScreenHeader left={left} title={title} right={right} />
                 {scrolls ? (
                     <FormScrollView ref={scrollRef} contentContainerStyle={styles.content}>
                         {children}
@@ -70,7 +52,11 @@ export default function Screen({
                 ) : (
                     <Fill>{children}</Fill>
                 )}
-                {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+                {Boolean(footer) && (
+                    <View style={styles.footer}>
+                        <PinnedText>{footer}</PinnedText>
+                    </View>
+                )}
             </Fill>
         </KeyboardAvoidingView>
     );
@@ -79,10 +65,6 @@ export default function Screen({
 const styles = StyleSheet.create({
     ground: { flex: 1, backgroundColor: palette.screen },
     column: { width: '100%', maxWidth: sizes.formWidth + 2 * spacing.gutter, alignSelf: 'center' },
-    header: { minHeight: sizes.header, marginTop: spacing.xs, paddingHorizontal: spacing.gutter },
-    side: { flex: 1, minWidth: sizes.touch },
-    right: { justifyContent: 'flex-end' },
-    title: { flexShrink: 1 },
     content: {
         flexGrow: 1,
         gap: spacing.md,

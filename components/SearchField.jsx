@@ -1,5 +1,5 @@
 import { StyleSheet, TextInput } from 'react-native';
-import { fonts, palette, radii, sizes, spacing } from '../constants/theme';
+import { fonts, maxTextScale, palette, radii, sizes, spacing } from '../constants/theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -17,7 +17,7 @@ export default function SearchField({ label = 'Search name, address or ID', valu
                 autoCorrect={false}
                 returnKeyType="search"
                 keyboardAppearance="dark"
-                maxFontSizeMultiplier={1.6}
+                maxFontSizeMultiplier={maxTextScale.field}
                 placeholderTextColor={palette.inkMuted}
                 selectionColor={palette.accent}
                 style={styles.input}

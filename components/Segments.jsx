@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { fonts, palette, radii, sizes, spacing, tints } from '../constants/theme';
+import { fonts, maxTextScale, palette, radii, sizes, spacing, tints } from '../constants/theme';
 import { useAdapters } from '../hooks/useApp';
 import Row from './Row';
 import ThemedText from './ThemedText';
@@ -29,6 +29,7 @@ export default function Segments({ label, options, value, onChange }) {
                         type="note"
                         color={option.value === value ? 'ink' : 'inkSoft'}
                         centered
+                        maxFontSizeMultiplier={maxTextScale.tight}
                         style={styles.label}
                     >
                         {option.label}

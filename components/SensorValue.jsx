@@ -1,4 +1,5 @@
 import { formatValue } from '../utils/readings';
+import InlineText from './InlineText';
 import ThemedText from './ThemedText';
 
 // A `cached` value is drawn a shade softer.
@@ -6,19 +7,16 @@ export default function SensorValue({ sensor, cached }) {
     if (sensor.lastValue === null) {
         return (
             <ThemedText type="reading">
-                <ThemedText type="caption" color="inkSoft">
+                <InlineText type="caption" color="inkSoft">
                     No reading
-                </ThemedText>
+                </InlineText>
             </ThemedText>
         );
     }
     return (
         <ThemedText type="reading" color={cached ? 'inkSoft' : 'ink'} tabular>
             {formatValue(sensor.quantity, sensor.lastValue)}
-            <ThemedText type="caption" color="inkSoft">
-                {' '}
-                {sensor.unit}
-            </ThemedText>
+            <InlineText type="caption" color="inkSoft">{` ${sensor.unit}`}</InlineText>
         </ThemedText>
     );
 }

@@ -8,7 +8,7 @@ import Fill from './Fill';
 import IconButton from './IconButton';
 import Row from './Row';
 import SheetBody from './SheetBody';
-import ThemedText from './ThemedText';
+import ThemedText, { PinnedText } from './ThemedText';
 
 // A bottom sheet that opens when it is mounted. `onClose` is called once the user has dismissed it.
 // It covers toasts, so errors are shown inside it. With `isRoute` it fills a transparentModal route.
@@ -48,21 +48,27 @@ export default function Sheet({ title, subtitle, footer, isRoute = false, onClos
             <View collapsable={false} style={styles.content} onAccessibilityEscape={close}>
                 <Row style={[styles.header, isCramped && styles.hidden]}>
                     <Fill>
-                        <ThemedText type="subtitle" role="heading">
-                            {title}
-                        </ThemedText>
-                        {Boolean(subtitle) && (
-                            <ThemedText type="note" color="inkMuted">
-                                {subtitle}
+                        <PinnedText>
+                            <ThemedText type="subtitle" role="heading">
+                                {title}
                             </ThemedText>
-                        )}
+                            {Boolean(subtitle) && (
+                                <ThemedText type="note" color="inkMuted">
+                                    {subtitle}
+                                </ThemedText>
+                            )}
+                        </PinnedText>
                     </Fill>
                     <IconButton icon="close" label="Close" onPress={close} />
                 </Row>
                 <SheetBody contentContainerStyle={[styles.section, Boolean(footer) && styles.aboveFooter]}>
                     {children}
                 </SheetBody>
-                {Boolean(footer) && <View style={[styles.section, styles.footer]}>{footer}</View>}
+                {Boolean(footer) && (
+                    <View style={[styles.section, styles.footer]}>
+                        <PinnedText>{footer}</PinnedText>
+                    </View>
+                )}
             </View>
         </ActionSheet>
     );

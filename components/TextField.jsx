@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { fonts, palette, radii, sizes, spacing } from '../constants/theme';
+import { fonts, maxTextScale, palette, radii, sizes, spacing } from '../constants/theme';
 import useAnnouncement from '../hooks/useAnnouncement';
 import FieldLabel from './FieldLabel';
 import Row from './Row';
@@ -39,7 +39,7 @@ export default function TextField({
                 <TextInput
                     aria-label={label}
                     keyboardAppearance="dark"
-                    maxFontSizeMultiplier={1.6}
+                    maxFontSizeMultiplier={maxTextScale.field}
                     placeholderTextColor={palette.inkMuted}
                     selectionColor={palette.accent}
                     style={[
@@ -53,7 +53,13 @@ export default function TextField({
                     {...inputProps}
                 />
                 {Boolean(suffix) && (
-                    <ThemedText type="note" color="inkMuted" tabular style={styles.suffix}>
+                    <ThemedText
+                        type="note"
+                        color="inkMuted"
+                        tabular
+                        maxFontSizeMultiplier={maxTextScale.tight}
+                        style={styles.suffix}
+                    >
                         {suffix}
                     </ThemedText>
                 )}

@@ -1,14 +1,19 @@
+import { createContext, use } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { palette, typeScale } from '../constants/theme';
+import { maxTextScale, palette, typeScale } from '../constants/theme';
 
-// Headings are already large. At the full scale, one word would fill a phone's line.
-const MAX_SCALE = { title: 1.4, subtitle: 1.6 };
+const ScaleLimit = createContext(maxTextScale.text);
+
+// For what does not scroll. At the largest text sizes it would leave no room for what does.
+export function PinnedText({ children }) {
+    return <ScaleLimit value={maxTextScale.tight}>{children}</ScaleLimit>;
+}
 
 // `type` is a key of `typeScale`, and `color` a key of `palette`.
 export default function ThemedText({ type = 'body', color = 'ink', centered, tabular, style, ...textProps }) {
     return (
         <Text
-            maxFontSizeMultiplier={MAX_SCALE[type] ?? 2}
+            maxFontSizeMultiplier={Math.min(use(ScaleLimit), maxTextScale[type] ?? maxTextScale.text)}
             style={[
                 typeScale[type],
                 { color: palette[color] },

@@ -4,6 +4,7 @@ import AddressTag from '../../../components/AddressTag';
 import Card from '../../../components/Card';
 import Fill from '../../../components/Fill';
 import IconButton from '../../../components/IconButton';
+import InlineText from '../../../components/InlineText';
 import Row from '../../../components/Row';
 import ThemedText from '../../../components/ThemedText';
 import Touchable from '../../../components/Touchable';
@@ -38,7 +39,7 @@ export default memo(function BondRow({ bond, dispatch }) {
                             <ThemedText type="bodyStrong">{name}</ThemedText>
                             <ThemedText type="note" color={color}>
                                 {bond.hwId && (
-                                    <ThemedText type="mono" color="inkMuted">{`${bond.hwId} `}</ThemedText>
+                                    <InlineText type="mono" color="inkMuted">{`${bond.hwId} `}</InlineText>
                                 )}
                                 {hasFailed(bond) ? <FailureTitle bond={bond} /> : word}
                             </ThemedText>

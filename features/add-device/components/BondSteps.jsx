@@ -2,10 +2,10 @@ import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
-import Fill from '../../../components/Fill';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Spinner from '../../../components/Spinner';
+import TextColumn from '../../../components/TextColumn';
 import ThemedText from '../../../components/ThemedText';
 import { sizes } from '../../../constants/theme';
 
@@ -43,19 +43,21 @@ function StepRow({ label, detail, isDone, isCurrent }) {
                     color={isDone ? 'live' : 'inkMuted'}
                 />
             )}
-            <Fill>
-                <ThemedText
-                    type={isCurrent ? 'bodyStrong' : 'body'}
-                    color={isDone || isCurrent ? 'ink' : 'inkMuted'}
-                >
-                    {label}
-                </ThemedText>
-            </Fill>
-            {Boolean(detail) && (
-                <ThemedText type="note" color="inkMuted" tabular>
-                    {detail}
-                </ThemedText>
-            )}
+            <Row wraps style={styles.words}>
+                <TextColumn minWidth={110}>
+                    <ThemedText
+                        type={isCurrent ? 'bodyStrong' : 'body'}
+                        color={isDone || isCurrent ? 'ink' : 'inkMuted'}
+                    >
+                        {label}
+                    </ThemedText>
+                </TextColumn>
+                {Boolean(detail) && (
+                    <ThemedText type="note" color="inkMuted" tabular>
+                        {detail}
+                    </ThemedText>
+                )}
+            </Row>
         </Row>
     );
 }
@@ -78,5 +80,6 @@ export default function BondSteps({ bond }) {
 
 const styles = StyleSheet.create({
     card: { gap: 0, paddingVertical: 0 },
+    words: { flex: 1, rowGap: 0 },
     step: { minHeight: sizes.touch },
 });

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import Halo from '../../../components/Halo';
 import Hint from '../../../components/Hint';
+import InlineText from '../../../components/InlineText';
 import OfflineNotice from '../../../components/OfflineNotice';
 import Outcome from '../../../components/Outcome';
 import PillButton from '../../../components/PillButton';
@@ -25,10 +26,9 @@ function Seconds({ sentAt }) {
         <ProgressRing label="Seconds spent bonding" done={seconds} total={LONGEST_BOND_SEC} size={size}>
             <ThemedText type="title" tabular>
                 {Math.floor(seconds)}
-                <ThemedText type="label" color="inkSoft">
-                    {' '}
-                    s
-                </ThemedText>
+                <InlineText type="label" color="inkSoft">
+                    {' s'}
+                </InlineText>
             </ThemedText>
             <ThemedText type="note" color="inkMuted" maxFontSizeMultiplier={1.2}>
                 of up to {LONGEST_BOND_SEC} s

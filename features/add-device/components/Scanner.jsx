@@ -2,7 +2,7 @@ import { CameraView } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { Platform, StyleSheet, View } from 'react-native';
 import Fill from '../../../components/Fill';
-import ThemedText from '../../../components/ThemedText';
+import ThemedText, { PinnedText } from '../../../components/ThemedText';
 import { palette, radii, spacing } from '../../../constants/theme';
 import useAnnouncement from '../../../hooks/useAnnouncement';
 import useFlow from '../hooks/useFlow';
@@ -51,31 +51,33 @@ export default function Scanner({ onMountError }) {
     return (
         <StepScreen title="Scan QR" scrolls={false} footer={controls}>
             <Fill style={styles.page}>
-                <BondStrip />
-                <Instruction isStuck={isStuck} isOnLastLabel={isOnLastLabel} />
-                <Fill style={styles.viewfinder}>
-                    {isFocused && (
-                        <CameraView
-                            testID="camera"
-                            barcodeScannerSettings={QR_ONLY}
-                            enableTorch={flow.isTorchOn}
-                            zoom={ZOOM_STEPS[flow.zoomStep]}
-                            style={StyleSheet.absoluteFill}
-                            onCameraReady={onCameraReady}
-                            onBarcodeScanned={onBarcodeScanned}
-                            onMountError={onMountError}
-                        />
-                    )}
-                    <ScanFrame color={rejection && !rejection.hwId ? 'danger' : 'accent'} />
-                    <View style={styles.message}>
-                        {rejection && (
-                            <RejectionNotice
-                                rejection={rejection}
-                                advice="Look for another QR code on the device or its box."
+                <PinnedText>
+                    <BondStrip />
+                    <Instruction isStuck={isStuck} isOnLastLabel={isOnLastLabel} />
+                    <Fill style={styles.viewfinder}>
+                        {isFocused && (
+                            <CameraView
+                                testID="camera"
+                                barcodeScannerSettings={QR_ONLY}
+                                enableTorch={flow.isTorchOn}
+                                zoom={ZOOM_STEPS[flow.zoomStep]}
+                                style={StyleSheet.absoluteFill}
+                                onCameraReady={onCameraReady}
+                                onBarcodeScanned={onBarcodeScanned}
+                                onMountError={onMountError}
                             />
                         )}
-                    </View>
-                </Fill>
+                        <ScanFrame color={rejection && !rejection.hwId ? 'danger' : 'accent'} />
+                        <View style={styles.message}>
+                            {rejection && (
+                                <RejectionNotice
+                                    rejection={rejection}
+                                    advice="Look for another QR code on the device or its box."
+                                />
+                            )}
+                        </View>
+                    </Fill>
+                </PinnedText>
             </Fill>
         </StepScreen>
     );

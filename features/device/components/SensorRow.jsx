@@ -1,8 +1,8 @@
-import Fill from '../../../components/Fill';
 import IndexTag from '../../../components/IndexTag';
 import PillButton from '../../../components/PillButton';
 import Row from '../../../components/Row';
 import SensorValue from '../../../components/SensorValue';
+import TextColumn from '../../../components/TextColumn';
 import ThemedText from '../../../components/ThemedText';
 import useNow from '../../../hooks/useNow';
 import { describeQuantity } from '../../../utils/readings';
@@ -17,9 +17,9 @@ export default function SensorRow({ device, sensor, disabled }) {
     const formatTime = isCached ? formatAsOf : formatAge;
 
     return (
-        <Row>
+        <Row wraps>
             <IndexTag index={sensor.index} />
-            <Fill accessible>
+            <TextColumn minWidth={90} accessible>
                 <ThemedText type="note" color="inkMuted">
                     {label}
                 </ThemedText>
@@ -28,7 +28,7 @@ export default function SensorRow({ device, sensor, disabled }) {
                 <ThemedText type="note" color="inkMuted">
                     {formatTime(sensor.lastReadAt, now)}
                 </ThemedText>
-            </Fill>
+            </TextColumn>
             <PillButton
                 kind="quiet"
                 compact

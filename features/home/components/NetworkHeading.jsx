@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import LinkBadge from '../../../components/LinkBadge';
 import Row from '../../../components/Row';
 import ThemedText from '../../../components/ThemedText';
@@ -20,8 +20,8 @@ export default function NetworkHeading() {
             </ThemedText>
             <Row spread wraps gap={spacing.xs}>
                 <LinkBadge />
-                <Row gap={spacing.sm}>
-                    <ThemedText color="inkSoft">
+                <Row gap={spacing.sm} style={styles.shrinks}>
+                    <ThemedText color="inkSoft" style={styles.shrinks}>
                         {autoRead && !isConnected ? 'Auto-read paused' : 'Auto-read'}
                     </ThemedText>
                     <Toggle
@@ -35,3 +35,7 @@ export default function NetworkHeading() {
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    shrinks: { flexShrink: 1 },
+});

@@ -2,9 +2,9 @@ import { useRouter } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
-import Fill from '../../../components/Fill';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
+import TextColumn from '../../../components/TextColumn';
 import ThemedText from '../../../components/ThemedText';
 import { radii, spacing } from '../../../constants/theme';
 import { countOf } from '../../../utils/numbers';
@@ -25,20 +25,20 @@ function LogRow({ entry, time }) {
             style={styles.card}
             onPress={() => router.navigate(`/log/${entry.id}`)}
         >
-            <Row gap={spacing.dense}>
+            <Row wraps gap={spacing.dense} style={styles.line}>
                 <Icon name={direction.icon} size={16} color="inkSoft" />
                 <ThemedText type="caption" color="inkSoft" style={styles.direction}>
                     {direction.label}
                 </ThemedText>
-                <Fill>
+                <TextColumn minWidth={110}>
                     <ThemedText type="mono">{entry.command}</ThemedText>
-                </Fill>
+                </TextColumn>
                 <ThemedText type="caption" color={result.color}>
                     {result.label}
                 </ThemedText>
             </Row>
-            <Row spread wraps gap={spacing.sm} style={styles.details}>
-                <ThemedText type="note" color="inkSoft" numberOfLines={1} style={styles.party}>
+            <Row spread wraps gap={spacing.sm} style={styles.line}>
+                <ThemedText type="note" color="inkSoft" style={styles.party}>
                     {party.join(' · ')}
                 </ThemedText>
                 <ThemedText type="note" color="inkMuted" tabular>
@@ -54,6 +54,6 @@ export default memo(LogRow);
 const styles = StyleSheet.create({
     card: { gap: spacing.xs, marginBottom: spacing.dense, padding: spacing.md, borderRadius: radii.row },
     direction: { minWidth: 24 },
-    details: { rowGap: 0 },
-    party: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+    line: { rowGap: 0 },
+    party: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { Platform, StyleSheet } from 'react-native';
 import FormField from '../../../components/FormField';
 import Row from '../../../components/Row';
+import TextColumn from '../../../components/TextColumn';
 import { spacing } from '../../../constants/theme';
 import { portProblem } from '../../../utils/hosts';
 import { parseWholeNumber } from '../../../utils/numbers';
@@ -16,31 +17,33 @@ export default function NetworkFields({ form, editable, onSubmit }) {
 
     return (
         <>
-            <Row gap={spacing.sm} style={styles.endpoint}>
-                <FormField
-                    {...everyField}
-                    name="host"
-                    label="Gateway host"
-                    placeholder="IP or name"
-                    mono
-                    autoCapitalize="none"
-                    autoComplete="off"
-                    autoCorrect={false}
-                    keyboardType={HOST_KEYBOARD}
-                    findProblem={typedHostProblem}
-                    onBlur={form.tidyHost}
-                    style={styles.host}
-                />
-                <FormField
-                    {...everyField}
-                    name="port"
-                    label="Port"
-                    mono
-                    keyboardType="number-pad"
-                    selectTextOnFocus
-                    findProblem={(text) => portProblem(parseWholeNumber(text))}
-                    style={styles.port}
-                />
+            <Row wraps gap={spacing.sm} style={styles.endpoint}>
+                <TextColumn minWidth={170}>
+                    <FormField
+                        {...everyField}
+                        name="host"
+                        label="Gateway host"
+                        placeholder="IP or name"
+                        mono
+                        autoCapitalize="none"
+                        autoComplete="off"
+                        autoCorrect={false}
+                        keyboardType={HOST_KEYBOARD}
+                        findProblem={typedHostProblem}
+                        onBlur={form.tidyHost}
+                    />
+                </TextColumn>
+                <TextColumn minWidth={96} style={styles.port}>
+                    <FormField
+                        {...everyField}
+                        name="port"
+                        label="Port"
+                        mono
+                        keyboardType="number-pad"
+                        selectTextOnFocus
+                        findProblem={(text) => portProblem(parseWholeNumber(text))}
+                    />
+                </TextColumn>
             </Row>
             <FormField
                 {...everyField}
@@ -56,6 +59,5 @@ export default function NetworkFields({ form, editable, onSubmit }) {
 
 const styles = StyleSheet.create({
     endpoint: { alignItems: 'flex-start' },
-    host: { flex: 1 },
-    port: { width: 96 },
+    port: { flexGrow: 0 },
 });

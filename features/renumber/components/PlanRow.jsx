@@ -6,6 +6,7 @@ import Fill from '../../../components/Fill';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Spinner from '../../../components/Spinner';
+import TextColumn from '../../../components/TextColumn';
 import ThemedText from '../../../components/ThemedText';
 import { palette, radii, spacing } from '../../../constants/theme';
 
@@ -28,25 +29,29 @@ function PlanRow({ hwId, name, from, to, status, text, isFirst, isLast }) {
     return (
         <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
             {!isFirst && <Divider />}
-            <Row accessible aria-label={spoken} style={styles.row}>
+            <Row wraps accessible aria-label={spoken} style={styles.row}>
                 <AddressChange from={from} to={to} />
-                <Fill>
-                    <ThemedText type="bodyStrong">{name}</ThemedText>
-                    <Row wraps gap={spacing.sm} style={styles.details}>
-                        {showsId && (
-                            <ThemedText type="mono" color="inkMuted">
-                                {hwId}
-                            </ThemedText>
-                        )}
-                        {Boolean(text) && (
-                            <ThemedText type="note" color={color}>
-                                {text}
-                            </ThemedText>
-                        )}
+                <TextColumn minWidth={115}>
+                    <Row>
+                        <Fill>
+                            <ThemedText type="bodyStrong">{name}</ThemedText>
+                            <Row wraps gap={spacing.sm} style={styles.details}>
+                                {showsId && (
+                                    <ThemedText type="mono" color="inkMuted">
+                                        {hwId}
+                                    </ThemedText>
+                                )}
+                                {Boolean(text) && (
+                                    <ThemedText type="note" color={color}>
+                                        {text}
+                                    </ThemedText>
+                                )}
+                            </Row>
+                        </Fill>
+                        {status === 'moving' && <Spinner />}
+                        {icon && <Icon name={icon} color={color} />}
                     </Row>
-                </Fill>
-                {status === 'moving' && <Spinner />}
-                {icon && <Icon name={icon} color={color} />}
+                </TextColumn>
             </Row>
         </View>
     );

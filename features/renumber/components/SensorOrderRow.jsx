@@ -1,11 +1,11 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import Card from '../../../components/Card';
-import Fill from '../../../components/Fill';
 import Icon from '../../../components/Icon';
 import IconDisc from '../../../components/IconDisc';
 import IndexTag from '../../../components/IndexTag';
 import Row from '../../../components/Row';
+import TextColumn from '../../../components/TextColumn';
 import ThemedText from '../../../components/ThemedText';
 import { sizes, spacing } from '../../../constants/theme';
 import { describeQuantity, formatReading } from '../../../utils/readings';
@@ -56,13 +56,15 @@ export default function SensorOrderRow({ sensor, newIndex, isFirst, isLast, disa
                 style={styles.row}
             >
                 <IconDisc icon={icon} tone={isLifted ? 'gradient' : 'accent'} size={36} />
-                <Fill style={styles.words}>
-                    <ThemedText type="bodyStrong">{label}</ThemedText>
-                    <ThemedText type="note" color="inkSoft" tabular>
-                        {formatReading(sensor)}
-                    </ThemedText>
-                </Fill>
-                <Indexes index={sensor.index} newIndex={newIndex} />
+                <Row wraps gap={0} style={styles.words}>
+                    <TextColumn minWidth={90}>
+                        <ThemedText type="bodyStrong">{label}</ThemedText>
+                        <ThemedText type="note" color="inkSoft" tabular>
+                            {formatReading(sensor)}
+                        </ThemedText>
+                    </TextColumn>
+                    <Indexes index={sensor.index} newIndex={newIndex} />
+                </Row>
                 <Pressable
                     testID={`sensor-handle-${sensor.slot}`}
                     aria-hidden
@@ -80,6 +82,6 @@ export default function SensorOrderRow({ sensor, newIndex, isFirst, isLast, disa
 const styles = StyleSheet.create({
     place: { paddingBottom: spacing.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingLeft: spacing.sm },
-    words: { paddingVertical: spacing.md, paddingLeft: spacing.sm },
+    words: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.sm },
     handle: { width: sizes.touch, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
 });
