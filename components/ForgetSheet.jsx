@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import useAction from '../hooks/useAction';
 import { useNetwork } from '../hooks/useNetwork';
 import { forgetDevices } from '../services/network/unbond';
@@ -11,6 +12,7 @@ export default function ForgetSheet({ devices, onClose }) {
             network,
             devices.map((device) => device.id),
         );
+        AccessibilityInfo.announceForAccessibility('Removed from this phone');
         onClose();
     });
     const isOne = devices.length === 1;

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import useAnnouncement from '../hooks/useAnnouncement';
@@ -11,7 +12,8 @@ import ThemedText from './ThemedText';
 // A lasting state: what happened and what to do. Each of `actions` is the props of a PillButton.
 // A single short action sits beside the words when there is room.
 export default function Notice({ tone = 'warning', icon, title, text, actions = [] }) {
-    useAnnouncement(title);
+    // The screens underneath stay mounted, and would talk over the one in front.
+    useAnnouncement(useIsFocused() && title);
 
     return (
         <Card tone={tone} role="alert" style={styles.notice}>

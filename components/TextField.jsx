@@ -38,6 +38,7 @@ export default function TextField({
             <Row gap={0} style={[styles.box, isFocused && styles.focused, Boolean(problem) && styles.wrong]}>
                 <TextInput
                     aria-label={label}
+                    accessibilityHint={note || undefined}
                     keyboardAppearance="dark"
                     maxFontSizeMultiplier={maxTextScale.field}
                     placeholderTextColor={palette.inkMuted}

@@ -18,7 +18,7 @@ const HEADLINES = [
 // On Home, for bonds whose outcome the user has left before seeing, or has yet to deal with.
 export default function BondNotice() {
     const router = useRouter();
-    // Home stays mounted behind the scanner, and must not speak from there.
+    // Home stays mounted behind the scanner, where the flow itself shows the bonds.
     const isFocused = useIsFocused();
     const queue = useBondQueue();
     const bonds = useBonds();

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import DeviceIdentity from '../../../components/DeviceIdentity';
 import DiscardGuard from '../../../components/DiscardGuard';
 import ErrorNotice from '../../../components/ErrorNotice';
@@ -32,6 +33,7 @@ export default function RenameForm({ device }) {
     const holder = useNetworkState((state) => nameHolder(name, othersIn(state)));
     const rename = useAction(async () => {
         await renameDevice(network, device.id, name);
+        AccessibilityInfo.announceForAccessibility(`Renamed to ${cleanName(name)}`);
         setIsSaved(true);
     });
     const save = handleSubmit(rename.run);

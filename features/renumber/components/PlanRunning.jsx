@@ -10,6 +10,7 @@ import ProgressLine from '../../../components/ProgressLine';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import ThemedText from '../../../components/ThemedText';
+import useAnnouncement from '../../../hooks/useAnnouncement';
 import { useIsConnected, useNetworkState } from '../../../hooks/useNetwork';
 import { useRenumbering, useRenumberingState } from '../hooks/useRenumbering';
 import { arrivalsIn } from '../utils/planner';
@@ -63,6 +64,7 @@ export default function PlanRunning() {
     const journeys = useRenumberingState(({ run }) => run.journeys);
     const isStopping = useRenumberingState(({ run }) => run.isStopping);
     const [isAskingToStop, setIsAskingToStop] = useState(false);
+    useAnnouncement('Renumbering is under way');
 
     // Once no further step will be sent the user is free to go, as checking the last one may take long.
     const canLeave = !isConnected || isStopping;

@@ -6,6 +6,7 @@ import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import ThemedText from '../../../components/ThemedText';
 import { fonts, palette, radii, sizes, spacing } from '../../../constants/theme';
+import useAnnouncement from '../../../hooks/useAnnouncement';
 import { useIsConnected } from '../../../hooks/useNetwork';
 
 function Action({ icon, label, disabled, onPress }) {
@@ -33,12 +34,13 @@ function hintFor(count, isConnected) {
 export default function SelectionBar({ count, onClear, onSwap, onCloseGaps, onNumberFrom }) {
     const isConnected = useIsConnected();
     const disabled = !isConnected || count === 0;
+    useAnnouncement(count > 0 && `${count} selected`);
 
     return (
         <>
             <Row style={styles.summary}>
                 <Fill>
-                    <ThemedText type="label" tabular aria-live="polite">
+                    <ThemedText type="label" tabular>
                         {count} selected
                     </ThemedText>
                     <ThemedText type="note" color="inkMuted">
