@@ -7,12 +7,15 @@ import { join, resolve } from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { OFFLINE_EXPO } from './offlineExpo.js';
 
+const DECLARED_PERMISSION = /<uses-permission(?![^>]*"remove")[^>]*android\.permission\.(\w+)/g;
+
 const scratch = mkdtempSync(join(tmpdir(), 'hopwise-build-'));
 after(() => rmSync(scratch, { recursive: true }));
 
 const expo = (...args) =>
     execFileSync('npx', ['expo', ...args], { env: { ...process.env, ...OFFLINE_EXPO, CI: '1' } });
 const read = (pattern) => readFileSync(globSync(join(scratch, pattern))[0], 'utf8');
+const captures = (text, pattern) => [...text.matchAll(pattern)].map(([, captured]) => captured).sort();
 
 for (const platform of ['ios', 'android']) {
     describe(`the ${platform} bundle`, () => {
@@ -53,7 +56,6 @@ describe('the native projects', () => {
     const infoPlist = () => read('project/ios/Hopwise/Info.plist');
     const entitlements = () => read('project/ios/Hopwise/Hopwise.entitlements');
     const manifest = () => read('project/android/app/src/main/AndroidManifest.xml');
-    const captures = (text, pattern) => [...text.matchAll(pattern)].map(([, captured]) => captured).sort();
 
     test('iOS asks only for the camera, NFC and the local network', () => {
         assert.deepEqual(captures(infoPlist(), /<key>(\w+)UsageDescription</g), [
@@ -93,10 +95,19 @@ describe('the native projects', () => {
 
     // Declaring ACCESS_LOCAL_NETWORK below target SDK 37 would forfeit the access that comes without it.
     test('Android declares only the permissions in use', () => {
-        const declared = captures(
-            manifest(),
-            /<uses-permission(?![^>]*"remove")[^>]*android\.permission\.(\w+)/g,
-        );
-        assert.deepEqual(declared, ['CAMERA', 'INTERNET', 'NFC', 'VIBRATE']);
+        assert.deepEqual(captures(manifest(), DECLARED_PERMISSION), ['CAMERA', 'INTERNET', 'NFC', 'VIBRATE']);
     });
+});
+
+// Gradle merges each library's own manifest into the app's, so the checks above do not see these.
+test("the libraries' manifests add only permissions in use", () => {
+    const { blockedPermissions } = JSON.parse(readFileSync('app.json', 'utf8')).expo.android;
+    const added = globSync('node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml')
+        .flatMap((path) => captures(readFileSync(path, 'utf8'), DECLARED_PERMISSION))
+        .filter((name) => !blockedPermissions.includes(`android.permission.${name}`));
+
+    assert.deepEqual(
+        new Set(added),
+        new Set(['ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE', 'CAMERA', 'INTERNET', 'NFC', 'VIBRATE']),
+    );
 });

@@ -142,10 +142,16 @@ test("a manual bond shows the device's ID afterwards", async () => {
     expect(screen.getByText('0A1B2C3D')).toBeVisible();
 });
 
-test('a manual bond whose reply was lost shows the ID and asks before naming it', async () => {
+test('a manual bond whose reply was lost shows the ID to check', async () => {
     await bondHallByButton('dropAfter');
+
     await see('Is this Hall?');
+
     expect(screen.getByText('0A1B2C3D')).toBeVisible();
+});
+
+test('a manual bond whose reply was lost gets its name once it is confirmed', async () => {
+    await bondHallByButton('dropAfter');
 
     await tap('Yes, this is it');
 
