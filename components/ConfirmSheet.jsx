@@ -9,12 +9,14 @@ import ThemedText from './ThemedText';
 
 // Asks before something destructive.
 //
+//   subject      what is about to be changed; it comes first, so that it is in sight on a small phone
 //   error        why the last try failed
 //   isChecking   the change was sent, and the gateway is being asked what became of it
 //   alternative  the props of a second destructive button; it comes above, clear of a repeated tap
 //   cancelFirst  for a second question, so that a double tap cannot answer both
 export default function ConfirmSheet({
     title,
+    subject,
     text,
     confirmLabel,
     cancelLabel = 'Cancel',
@@ -60,6 +62,7 @@ export default function ConfirmSheet({
                     text="Hopwise is asking the gateway what happened. Nothing is sent twice."
                 />
             )}
+            {subject}
             <ThemedText color="inkSoft">{text}</ThemedText>
             {children}
         </Sheet>

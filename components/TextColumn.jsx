@@ -8,5 +8,6 @@ export default function TextColumn({ minWidth, style, ...viewProps }) {
 }
 
 const styles = StyleSheet.create({
-    column: { flexGrow: 1, flexShrink: 1 },
+    // Not `flexShrink`: Yoga ignores the basis of a row's only child that both grows and shrinks.
+    column: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -39,13 +39,13 @@ export default function UnbondSheet({ device, onClose }) {
     return (
         <ConfirmSheet
             {...question}
+            subject={<DeviceIdentity device={device} />}
             busy={unbond.busy}
             isChecking={unbond.isChecking}
             disabled={!isConnected}
             onConfirm={unbond.run}
             onClose={onClose}
         >
-            <DeviceIdentity device={device} />
             <OfflineNotice text="Unbonding needs the gateway." />
         </ConfirmSheet>
     );
