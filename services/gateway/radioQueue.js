@@ -1,4 +1,5 @@
 import PQueue from 'p-queue';
+import { steadyNow } from '../../utils/steadyNow';
 import { GatewayError } from './errors';
 
 export const Priority = { output: 2, user: 1, background: 0 };
@@ -12,7 +13,7 @@ export function createRadioQueue() {
     // Runs `job` when its turn comes. One that has not started within `withdrawAfterMs` never does.
     function run(job, { priority = Priority.user, withdrawAfterMs = Infinity } = {}) {
         return new Promise((resolve, reject) => {
-            const turn = { reject, startBy: Date.now() + withdrawAfterMs, timer: null };
+            const turn = { reject, startBy: steadyNow() + withdrawAfterMs, timer: null };
             if (withdrawAfterMs !== Infinity) {
                 turn.timer = setTimeout(() => withdraw(turn, 'withdrawn'), withdrawAfterMs);
             }
@@ -23,7 +24,7 @@ export function createRadioQueue() {
 
     function takeTurn(turn, job) {
         // Android stops timers in the background, so the clock has the last word.
-        if (Date.now() > turn.startBy) withdraw(turn, 'withdrawn');
+        if (steadyNow() > turn.startBy) withdraw(turn, 'withdrawn');
         clearTimeout(turn.timer);
         return waitingTurns.delete(turn) ? job() : undefined;
     }

@@ -1,4 +1,5 @@
 // Short connections to a gateway, apart from the open network's link.
+import { steadyNow } from '../../utils/steadyNow';
 import { createConnection } from './connection';
 import { startDeadline } from './deadline';
 import { GatewayError } from './errors';
@@ -19,12 +20,12 @@ function explainFirstFailure(error, { ranOutOfTime, heardForeignFrame }) {
 // Connects, asks for `status`, runs `work(gateway, status)` and hangs up. Aborting `signal` hangs up early.
 export async function withGateway(openSocket, endpoint, signal, work) {
     // Connecting and the first `status` share one timeout, as the user waits through both.
-    const answerBy = Date.now() + CONNECT_TIMEOUT_MS;
+    const answerBy = steadyNow() + CONNECT_TIMEOUT_MS;
     const seen = { ranOutOfTime: false, heardForeignFrame: false };
     const connection = createConnection(await connectSocket(openSocket, endpoint, signal), {
         onTraffic: ({ command }) => (seen.heardForeignFrame ||= command === 'unmatched'),
     });
-    const cancelDeadline = startDeadline(answerBy - Date.now(), () => {
+    const cancelDeadline = startDeadline(answerBy - steadyNow(), () => {
         seen.ranOutOfTime = true;
         connection.close();
     });

@@ -1,3 +1,5 @@
+import { steadyNow } from '../../utils/steadyNow';
+
 const NEVER_ASKED = { askedAt: 0, failures: 0, radioMs: 0 };
 const FAILURES_OF_A_DEAD_DEVICE = 2;
 
@@ -16,10 +18,12 @@ export function createAttempts(storedDevices) {
     return {
         of,
         keepsFailing: (id) => of(id).failures >= FAILURES_OF_A_DEAD_DEVICE,
-        noteAsked: (id) => update(id, { askedAt: Date.now() }),
-        noteAnswered: (id) => update(id, { failures: 0, radioMs: Date.now() - of(id).askedAt }),
+        noteAsked: (id) => update(id, { askedAt: steadyNow() }),
+        noteAnswered: (id) => update(id, { failures: 0, radioMs: steadyNow() - of(id).askedAt }),
         noteFailed: (id) =>
-            update(id, { failures: of(id).failures + 1, radioMs: Date.now() - of(id).askedAt }),
+            update(id, { failures: of(id).failures + 1, radioMs: steadyNow() - of(id).askedAt }),
+        // A request that went down with the link counts as not yet made.
+        noteLinkLost: (id) => update(id, { askedAt: 0 }),
         noteSeen: (id) => update(id, { failures: 0 }),
     };
 }

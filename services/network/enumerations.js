@@ -1,5 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { isUnread } from '../../utils/devices';
+import { steadyNow } from '../../utils/steadyNow';
 import { bondedDevices } from './store';
 
 // Long enough for an answer to have been saved.
@@ -11,16 +12,11 @@ const SLOWEST_RETRY_MS = 15 * 60_000;
 // import carries on after a dropped link or a restart.
 export function createEnumerations({ store, attempts }) {
     const waiting = () => bondedDevices(store).filter((device) => device.needsEnumeration);
+    const isUnasked = (device) => attempts.of(device.id).askedAt === 0;
     const hasFailed = (device) => attempts.of(device.id).failures > 0;
-    const sinceAsked = (device) => Date.now() - attempts.of(device.id).askedAt;
+    const sinceAsked = (device) => steadyNow() - attempts.of(device.id).askedAt;
     const retryDelay = (device) =>
         Math.min(FIRST_RETRY_MS * 2 ** (attempts.of(device.id).failures - 1), SLOWEST_RETRY_MS);
-
-    // A request that went down with the link counts as not yet made.
-    function isUnasked(device) {
-        const { askedAt } = attempts.of(device.id);
-        return askedAt === 0 || askedAt < store.getState().record.lastConnectedAt;
-    }
 
     // Devices that have been asked come last, as their answers may only be waiting for slow storage.
     function next() {

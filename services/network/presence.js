@@ -22,10 +22,16 @@ export function createPresence({ store, records, attempts, rounds }) {
             : onlineTimeoutSec * 1000;
     }
 
+    function isOnline({ id, online, lastSeenAt }, timeoutMs) {
+        // A slow round stretches the timeout, which must not revive a device that has stopped answering.
+        if (!online && attempts.of(id).failures > 0) return false;
+        // `lastSeenAt` lies ahead if the phone's clock has been set back since.
+        return lastSeenAt !== null && Math.abs(Date.now() - lastSeenAt) <= timeoutMs;
+    }
+
     function findOutdated() {
-        const seenSince = Date.now() - onlineTimeoutMs();
-        const isOnline = (device) => device.lastSeenAt !== null && device.lastSeenAt >= seenSince;
-        return bondedDevices(store).filter((device) => device.online !== isOnline(device));
+        const timeoutMs = onlineTimeoutMs();
+        return bondedDevices(store).filter((device) => device.online !== isOnline(device, timeoutMs));
     }
 
     async function save() {

@@ -13,6 +13,7 @@ export function createReader({ link, store, records, attempts }) {
             return reply;
         } catch (error) {
             if (link.isConnected()) attempts.noteFailed(device.id);
+            else attempts.noteLinkLost(device.id);
             if (error.code === 'not_bonded') link.check();
             if (error.code === 'node_unreachable' && !device.wasUnreachable) {
                 await records.saveDevices((sql) => markUnreachable(sql, [device.id]));

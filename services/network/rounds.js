@@ -1,4 +1,5 @@
 import { isBonded } from '../../utils/devices';
+import { steadyNow } from '../../utils/steadyNow';
 import { bondedDevices, findDevice } from './store';
 
 const MOST_ROUNDS_SKIPPED = 8;
@@ -17,15 +18,15 @@ export function createRounds({ store, attempts, isAutoReadAllowed }) {
     function intervalInForceMs() {
         const answering = bondedDevices(store).filter((device) => !attempts.keepsFailing(device.id));
         const radioMs = answering.reduce((sum, device) => sum + attempts.of(device.id).radioMs, 0);
-        return Math.max(chosenIntervalMs(), radioMs, round ? Date.now() - round.startedAt : 0);
+        return Math.max(chosenIntervalMs(), radioMs, round ? steadyNow() - round.startedAt : 0);
     }
 
     // A device that was read a moment ago sits the round out. One that keeps failing sits out several.
     function isDue(id) {
         const { askedAt, failures } = attempts.of(id);
-        if (!attempts.keepsFailing(id)) return Date.now() - askedAt >= chosenIntervalMs() / 2;
+        if (!attempts.keepsFailing(id)) return steadyNow() - askedAt >= chosenIntervalMs() / 2;
         return (
-            Date.now() - askedAt >= intervalInForceMs() * Math.min(2 ** (failures - 1), MOST_ROUNDS_SKIPPED)
+            steadyNow() - askedAt >= intervalInForceMs() * Math.min(2 ** (failures - 1), MOST_ROUNDS_SKIPPED)
         );
     }
 
@@ -37,7 +38,7 @@ export function createRounds({ store, attempts, isAutoReadAllowed }) {
     }
 
     function start(waitingIds) {
-        round = { waitingIds, askedIds: [], startedAt: Date.now(), onFinished: [] };
+        round = { waitingIds, askedIds: [], startedAt: steadyNow(), onFinished: [] };
     }
 
     function finish() {
@@ -58,7 +59,7 @@ export function createRounds({ store, attempts, isAutoReadAllowed }) {
     }
 
     function next() {
-        const isTime = Date.now() - lastStartedAt >= chosenIntervalMs();
+        const isTime = steadyNow() - lastStartedAt >= chosenIntervalMs();
         if (!round && isAutoReading() && isTime) start(inReadingOrder());
         if (round && !isManual() && !isAutoReading()) finish();
         if (!round) return undefined;

@@ -7,6 +7,7 @@ import { createNodeAdapters } from '../../dev/standIns/nodeAdapters';
 import { startApp } from '../../services/app';
 import { setNames } from '../../services/database/devices';
 import { insertNetwork } from '../../services/database/networks';
+import { pause } from '../../utils/pause';
 import { onTestEnd } from './cleanUp';
 import { until } from './time';
 
@@ -61,9 +62,26 @@ export async function openNetworkWith(nodes, gatewayOptions) {
     return world;
 }
 
+export async function autoReadingEvery10s(nodes, gatewayOptions) {
+    const world = await openNetworkWith(nodes, gatewayOptions);
+    await world.network.saveRecord({ intervalSec: 10 });
+    world.network.setHomeInFront(true);
+    return world;
+}
+
+// Makes every later write fail.
+export function fillDisk({ database }) {
+    return database.read((sql) => sql.run('PRAGMA query_only = ON'));
+}
+
+// Makes every query wait until `ms` have passed.
+export function holdUpStorage({ database }, ms) {
+    database.read(() => pause(ms));
+}
+
 // Kills the app and starts it again on the same data. Nothing that it had yet to save is saved.
 export async function restart({ gateway, phone, app }) {
-    await app.database.read((sql) => sql.run('PRAGMA query_only = ON'));
+    await fillDisk(app);
     await app.stop();
     const restarted = await startAppOn(phone);
     return { gateway, phone, app: restarted, network: restarted.store.getState().network };

@@ -1,3 +1,5 @@
+import { steadyNow } from '../../../utils/steadyNow';
+
 // Longer than a shaking hand loses a label for, and than an NFC reader takes to start again.
 const OUT_OF_VIEW_MS = 2500;
 
@@ -10,13 +12,13 @@ export function createScanFilter(lastHwId) {
     return {
         // However long a camera takes to start, the last label has not been out of view meanwhile.
         noteReaderReady() {
-            if (lastHwId) lastSeenAt.set(lastHwId, Date.now());
+            if (lastHwId) lastSeenAt.set(lastHwId, steadyNow());
         },
 
         hasComeIntoView(code) {
             const seenAt = lastSeenAt.get(code?.hwId) ?? -Infinity;
-            lastSeenAt.set(code?.hwId, Date.now());
-            return Date.now() - seenAt > OUT_OF_VIEW_MS;
+            lastSeenAt.set(code?.hwId, steadyNow());
+            return steadyNow() - seenAt > OUT_OF_VIEW_MS;
         },
     };
 }

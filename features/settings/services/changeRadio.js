@@ -1,5 +1,6 @@
 import { SLOW_MS } from '../../../services/gateway/operations';
 import { pause } from '../../../utils/pause';
+import { steadyNow } from '../../../utils/steadyNow';
 
 const LOOK_AGAIN_MS = 500;
 
@@ -18,7 +19,7 @@ export async function changeRadio(network, { rfChannel, txPower }, onChecking) {
     // `status` does not count a radio change as `changing`, so only time tells that one will never come.
     async function waitForBroadcast(endsBy) {
         onChecking?.();
-        while (!happened() && isOpen() && Date.now() < endsBy) {
+        while (!happened() && isOpen() && steadyNow() < endsBy) {
             await pause(LOOK_AGAIN_MS);
         }
     }
@@ -26,7 +27,7 @@ export async function changeRadio(network, { rfChannel, txPower }, onChecking) {
     async function send(gateway) {
         // Without this, a new power could take back a channel that another phone has just set.
         await network.refresh({ quiet: true });
-        const endsBy = Date.now() + SLOW_MS;
+        const endsBy = steadyNow() + SLOW_MS;
         try {
             return await gateway.setRadio(wanted());
         } catch (error) {

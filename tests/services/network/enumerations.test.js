@@ -1,7 +1,7 @@
 import { isUnread } from '../../../utils/devices';
 import { connectTo, nodesAt } from '../../support/joining';
 import { passTime, until, waitOut } from '../../support/time';
-import { gatewayWith, restart } from '../../support/world';
+import { gatewayWith, holdUpStorage, restart } from '../../support/world';
 
 const firstAddresses = (count) => Array.from({ length: count }, (_, index) => index + 1);
 const enumerated = (gateway) => gateway.requestsFor('sensor.enumerate').map((request) => request.addr);
@@ -51,7 +51,7 @@ test('slow storage does not send the import back to devices that have answered',
     const { gateway, network } = await startImport(nodesAt(...firstAddresses(30)));
     await untilUnread(network, 29);
 
-    network.database.read(() => new Promise((resolve) => setTimeout(resolve, 10_000)));
+    holdUpStorage(network, 10_000);
     await untilUnread(network, 0);
 
     expect(enumerated(gateway)).toEqual(firstAddresses(30));

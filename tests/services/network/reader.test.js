@@ -1,6 +1,6 @@
 import { markForEnumeration } from '../../../services/database/devices';
 import { passTime, waitOut } from '../../support/time';
-import { openNetworkWith, readingsOf } from '../../support/world';
+import { holdUpStorage, openNetworkWith, readingsOf } from '../../support/world';
 
 const thermometer = (value) => ({ quantity: 'temperature', value });
 const read = (network, address, options) =>
@@ -95,7 +95,7 @@ test('a refusal does not count as seeing the device', async () => {
 
 test('reading waits for slow storage, so that replies do not pile up unsaved', async () => {
     const { gateway, network } = await openNetworkWith([1, 2, 3, 4, 5].map((address) => ({ address })));
-    network.database.read(() => new Promise((resolve) => setTimeout(resolve, 3000)));
+    holdUpStorage(network, 3000);
 
     const round = network.readAll();
     await passTime(1000);

@@ -1,17 +1,10 @@
 import { setOutput } from '../../../services/network/outputs';
 import { passTime, waitOut } from '../../support/time';
-import { openNetworkWith, restart } from '../../support/world';
+import { autoReadingEvery10s, openNetworkWith, restart } from '../../support/world';
 
 const nodes = (count, extra) =>
     Array.from({ length: count }, (_, position) => ({ address: position + 1, ...extra }));
 const addressesRead = (gateway) => gateway.requestsFor('sensor.read').map((request) => request.addr);
-
-async function autoReadingEvery10s(descriptions, gatewayOptions) {
-    const world = await openNetworkWith(descriptions, gatewayOptions);
-    await world.network.saveRecord({ intervalSec: 10 });
-    world.network.setHomeInFront(true);
-    return world;
-}
 
 test('every device is read once in each interval', async () => {
     const { gateway } = await autoReadingEvery10s(nodes(2));
