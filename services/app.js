@@ -35,8 +35,13 @@ export async function startApp(adapters) {
         return network;
     }
 
-    const lastNetworkId = await adapters.settings.getItem(LAST_NETWORK_KEY);
-    if (lastNetworkId) await open(lastNetworkId);
+    async function reopenLast() {
+        const networkId = await adapters.settings.getItem(LAST_NETWORK_KEY);
+        if (networkId) await open(networkId);
+    }
+
+    // Without it the app starts on the list of networks, which is better than not starting.
+    await reopenLast().catch(toasts.showBackgroundError);
     const housekeeping = startHousekeeping({ database, reportError: toasts.showBackgroundError });
 
     return {

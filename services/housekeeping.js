@@ -1,6 +1,7 @@
 // Deletes what is no longer wanted. Each step is a short transaction, so other queries get in between.
 import { millisecondsInDay } from 'date-fns/constants';
 import { READING_RETENTION_DAYS } from '../constants/limits';
+import { steadyNow } from '../utils/steadyNow';
 import { deleteLogEntries, listExpiredLogIds } from './database/logEntries';
 import {
     deleteSomeReadings,
@@ -11,8 +12,6 @@ import {
 
 // The first sweep waits this long too, which leaves the database to the first screen.
 const SWEEP_EVERY_MS = 5000;
-// A full disk would otherwise raise a toast on every sweep.
-const AFTER_FAILURE_MS = 10 * 60_000;
 const END_OF_TIME = Number.MAX_SAFE_INTEGER;
 
 async function deleteReadings(database, sensorKeys, before, signal) {
@@ -54,29 +53,20 @@ export function startHousekeeping({ database, reportError }) {
 
     async function sweep() {
         await pruneDeletedSensors(database, signal);
-
-        const now = Date.now();
-        if (now - prunedAt < millisecondsInDay) return;
-        await pruneLog(database, now, signal);
-        await pruneReadings(database, now, signal);
-        prunedAt = now;
+        if (steadyNow() - prunedAt < millisecondsInDay) return;
+        await pruneLog(database, Date.now(), signal);
+        await pruneReadings(database, Date.now(), signal);
+        prunedAt = steadyNow();
     }
 
-    async function sweepAndRepeat() {
-        try {
-            await sweep();
-            sweepIn(SWEEP_EVERY_MS);
-        } catch (error) {
-            reportError(error);
-            sweepIn(AFTER_FAILURE_MS);
-        }
+    function scheduleSweep() {
+        if (signal.aborted) return;
+        timer = setTimeout(() => {
+            sweeping = sweep().catch(reportError).then(scheduleSweep);
+        }, SWEEP_EVERY_MS);
     }
 
-    function sweepIn(ms) {
-        if (!signal.aborted) timer = setTimeout(() => (sweeping = sweepAndRepeat()), ms);
-    }
-
-    sweepIn(SWEEP_EVERY_MS);
+    scheduleSweep();
 
     return {
         // Resolves once the step under way has ended.

@@ -1,9 +1,13 @@
 import { createStore } from 'zustand/vanilla';
+import { steadyNow } from '../utils/steadyNow';
 import { describeError } from './errorMessages';
+
+const REPEAT_AFTER_MS = 5 * 60_000;
 
 // Holds the one toast that is showing.
 export function createToasts(haptics) {
     const store = createStore(() => ({ toast: null }));
+    const lastShownAt = new Map();
 
     return {
         store,
@@ -15,7 +19,13 @@ export function createToasts(haptics) {
             store.setState({ toast: { title, text: describeError(error).text } });
         },
 
-        // Work that the user did not ask for never vibrates.
-        showBackgroundError: (error) => store.setState({ toast: describeError(error) }),
+        // Work that the user did not ask for never vibrates. On a full disk it fails twice a second, so
+        // the same fault is not shown again for a while.
+        showBackgroundError(error) {
+            const { title, text } = describeError(error);
+            if (lastShownAt.has(title) && steadyNow() - lastShownAt.get(title) < REPEAT_AFTER_MS) return;
+            lastShownAt.set(title, steadyNow());
+            store.setState({ toast: { title, text } });
+        },
     };
 }

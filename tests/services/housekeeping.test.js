@@ -4,7 +4,15 @@ import { pruneReadings } from '../../services/housekeeping';
 import { unbondDevice } from '../../services/network/unbond';
 import { storeLogEntries, storeReadings } from '../support/history';
 import { passTime, waitOut } from '../support/time';
-import { logOf, newPhone, openNetworkWith, readingsOf, restart, startAppOn } from '../support/world';
+import {
+    fillDisk,
+    logOf,
+    newPhone,
+    openNetworkWith,
+    readingsOf,
+    restart,
+    startAppOn,
+} from '../support/world';
 
 const A_SWEEP_MS = 6000;
 const daysAgo = (days) => Date.now() - days * millisecondsInDay;
@@ -116,7 +124,7 @@ test('a disk that cannot be written is reported once, not on every sweep', async
     const { app, network } = await hallAndLoft();
     await app.closeNetwork();
     await app.database.write((sql) => deleteNetwork(sql, network.id));
-    await app.database.read((sql) => sql.run('PRAGMA query_only = ON'));
+    await fillDisk(app);
     const onToast = jest.fn();
     app.toasts.store.subscribe(onToast);
 
