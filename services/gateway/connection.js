@@ -6,24 +6,27 @@ import { nodeSeenEntry, noReplyEntry, replyEntry, requestEntry, unmatchedEntry }
 
 const SOCKET_OPEN = 1;
 
+// What a link carries from one socket to the next, as a late reply may come down the new one.
+export function newHistory() {
+    return { requestCount: 0, keyWasSent: false };
+}
+
 // Matches requests with replies on one open socket.
 // `listeners` may have onTraffic, onNodeSeen, onLateReply and onDropped.
-export function createConnection(socket, listeners = {}) {
+export function createConnection(socket, listeners = {}, history = newHistory()) {
     const unanswered = new Map();
     const timedOutIds = new Set();
-    let requestCount = 0;
-    let keyWasSent = false;
     let isClosed = false;
 
     // A `quiet` request is logged only if it fails.
     function send({ cmd, addr, args = {} }, { shape, timeoutMs, quiet = false }) {
         if (isClosed || socket.readyState !== SOCKET_OPEN) return Promise.reject(new GatewayError('offline'));
 
-        requestCount += 1;
-        const request = { id: `r${requestCount}`, cmd, addr, args };
+        history.requestCount += 1;
+        const request = { id: `r${history.requestCount}`, cmd, addr, args };
         const sentEntry = requestEntry(request);
         if (!quiet) listeners.onTraffic?.(sentEntry);
-        keyWasSent ||= carriesKey(request);
+        history.keyWasSent ||= carriesKey(request);
 
         return new Promise((resolve, reject) => {
             const cancelDeadline = startDeadline(timeoutMs, () => {
@@ -65,7 +68,7 @@ export function createConnection(socket, listeners = {}) {
             listeners.onTraffic?.(nodeSeenEntry(nodeSeen, frame));
             listeners.onNodeSeen?.({ address: nodeSeen.addr, rssi: nodeSeen.rssi });
         } else {
-            listeners.onTraffic?.(unmatchedEntry(frame, { keyWasSent }));
+            listeners.onTraffic?.(unmatchedEntry(frame, history));
             if (timedOutIds.delete(id)) listeners.onLateReply?.();
         }
     }

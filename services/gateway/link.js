@@ -1,5 +1,5 @@
 import PQueue from 'p-queue';
-import { createConnection } from './connection';
+import { createConnection, newHistory } from './connection';
 import { GatewayError } from './errors';
 import { gatewayOperations } from './operations';
 import { createRadioQueue } from './radioQueue';
@@ -18,7 +18,9 @@ export function createLink({ openSocket, gatewayId, getEndpoint, listeners }) {
     const radio = createRadioQueue();
     // One `status` at a time, so that an older list can never be applied after a newer one.
     const statusQueue = new PQueue({ concurrency: 1 });
+    const history = newHistory();
     let current = CONNECTING;
+    // The latest try at connecting. Each keeps itself as `mine`, to tell when it has been replaced.
     let attempt = null;
     let failuresInARow = 0;
     let timer = null;
@@ -51,7 +53,17 @@ export function createLink({ openSocket, gatewayId, getEndpoint, listeners }) {
         report({ state: 'offline', error, retryAt: Date.now() + delay });
     }
 
+    function listenersFor(mine) {
+        return {
+            onTraffic: listeners.onTraffic,
+            onNodeSeen: (sighting) => isConnected() && listeners.onNodeSeen(sighting),
+            onLateReply: check,
+            onDropped: () => fail(mine, new GatewayError('dropped')),
+        };
+    }
+
     async function connect(stateMeanwhile) {
+        if (isClosed()) return;
         hangUp();
         const mine = { controller: new AbortController(), connection: null, gateway: null };
         attempt = mine;
@@ -59,12 +71,7 @@ export function createLink({ openSocket, gatewayId, getEndpoint, listeners }) {
         try {
             const socket = await connectSocket(openSocket, getEndpoint(), mine.controller.signal);
             if (attempt !== mine) return abandonSocket(socket);
-            mine.connection = createConnection(socket, {
-                onTraffic: listeners.onTraffic,
-                onNodeSeen: (sighting) => isConnected() && listeners.onNodeSeen(sighting),
-                onLateReply: check,
-                onDropped: () => fail(mine, new GatewayError('dropped')),
-            });
+            mine.connection = createConnection(socket, listenersFor(mine), history);
             mine.gateway = gatewayOperations(mine.connection);
             await askStatus(mine);
             if (attempt !== mine) return;
@@ -82,8 +89,9 @@ export function createLink({ openSocket, gatewayId, getEndpoint, listeners }) {
                 const onStatus = listeners.expectStatus();
                 const status = await mine.gateway.status(options);
                 if (status.gatewayId !== gatewayId) throw new GatewayError('differentGateway');
-                if (attempt === mine) schedule(check, HEARTBEAT_MS);
                 await onStatus(status);
+                // Not sooner: a heartbeat that fell due before the link was up would be the last.
+                if (attempt === mine) schedule(check, HEARTBEAT_MS);
                 return status;
             } catch (error) {
                 fail(mine, error);
@@ -94,6 +102,10 @@ export function createLink({ openSocket, gatewayId, getEndpoint, listeners }) {
 
     function isConnected() {
         return current.state === 'connected';
+    }
+
+    function isClosed() {
+        return current.state === 'closed';
     }
 
     // Asks for `status`, and resolves with it once it has been applied.

@@ -31,8 +31,7 @@ export async function editNetwork(app, networkId, { name, host, port }) {
     const hasMoved = formatEndpoint(network.store.getState().record) !== formatEndpoint(changes);
     await network.saveRecord(changes);
     const needsLink = hasMoved || !selectIsConnected(network.store.getState());
-    // One that was closed during the save must not get its link back.
-    if (needsLink) ifOpen(app, networkId)?.reconnect();
+    if (needsLink) network.reconnect();
 }
 
 // The devices are saved with the network, so that Home opens on all of them.

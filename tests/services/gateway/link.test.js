@@ -1,5 +1,5 @@
 import { passTime, until } from '../../support/time';
-import { linkState, openNetworkWith } from '../../support/world';
+import { holdUpStorage, linkState, openNetworkWith } from '../../support/world';
 
 async function withGatewayStopped() {
     const world = await openNetworkWith([{ address: 1 }]);
@@ -76,4 +76,26 @@ test('closing a network closes its socket', async () => {
     await passTime(35_000);
 
     expect(gateway.clientCount()).toBe(0);
+});
+
+test('a network that has been closed cannot be reconnected', async () => {
+    const { gateway, app, network } = await openNetworkWith([]);
+    await app.closeNetwork();
+
+    network.reconnect();
+    await passTime(1000);
+
+    expect(gateway.clientCount()).toBe(0);
+});
+
+test('heartbeats start even if the first list is slow to save', async () => {
+    const { gateway, network } = await openNetworkWith([]);
+    holdUpStorage(network, 5000);
+    network.reconnect();
+    await until(() => linkState(network) === 'connected');
+
+    gateway.faults.set('*', 'silent');
+    await passTime(10_000);
+
+    expect(linkState(network)).toBe('offline');
 });
