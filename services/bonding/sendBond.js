@@ -1,7 +1,7 @@
 // The commands that a bond sends.
 import { isBonded } from '../../utils/devices';
 import { deletePendingBond, savePendingBond, setPendingHwId } from '../database/pendingBonds';
-import { unbondDevice } from '../network/unbond';
+import { meansUnreachable, unbondDevice } from '../network/unbond';
 
 export function bondedDeviceWithId(network, hwId) {
     return network.bondedDevices().find((device) => device.hwId === hwId);
@@ -56,7 +56,7 @@ export async function retireDevice(network, deviceId) {
     try {
         await unbondDevice(network, deviceId, { keepRecord: true });
     } catch (error) {
-        if (error.code !== 'node_unreachable') throw error;
+        if (!meansUnreachable(error)) throw error;
         await unbondDevice(network, deviceId, { keepRecord: true, coordinatorOnly: true });
     }
 }

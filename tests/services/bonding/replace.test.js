@@ -51,6 +51,15 @@ test.each([
     ]);
 });
 
+test('a dead unit is replaced on a gateway that says nothing about it', async () => {
+    const { gateway, network, replace } = await openWithOldUnit();
+    gateway.faults.set('unbond', 'silent', { times: 1 });
+
+    await replace();
+
+    expect(devicesOf(network)).toMatchObject(REPLACED);
+});
+
 test('the key is given up if the link drops while the old unit is unbonded', async () => {
     const { gateway, replace } = await openWithOldUnit();
     gateway.faults.set('unbond', 'dropAfter');
