@@ -23,6 +23,14 @@ function parseLines(text, delimiter) {
     return Papa.parse(evenText, { delimiter, newline: '\n' });
 }
 
+// A typed title such as `"Riverside" devices` opens a quoted cell that runs on through the header.
+function withoutQuotesInTitle(text, delimiter) {
+    const unquoted = (line) => line.replace(/"/g, '');
+    const lines = text.split(/\r\n?|\n/);
+    const headerIndex = lines.findIndex((line) => isHeader(unquoted(line).split(delimiter)));
+    return lines.map((line, index) => (index < headerIndex ? unquoted(line) : line)).join('\n');
+}
+
 function toTable({ data: lines, errors }, headerIndex) {
     const columns = lines[headerIndex].map(columnOf);
     const body = lines.map((cells, index) => ({ row: index + 1, cells })).slice(headerIndex + 1);
@@ -61,7 +69,8 @@ function toTable({ data: lines, errors }, headerIndex) {
 export function findTable(text) {
     // The header settles the delimiter. papaparse's own guess is misled by a title or by commas in names.
     for (const delimiter of DELIMITERS) {
-        const parsed = parseLines(text, delimiter);
+        let parsed = parseLines(text, delimiter);
+        if (parsed.errors.length > 0) parsed = parseLines(withoutQuotesInTitle(text, delimiter), delimiter);
         const headerIndex = parsed.data.findIndex(isHeader);
         if (headerIndex >= 0) return toTable(parsed, headerIndex);
     }

@@ -18,6 +18,12 @@ test.each([
     ['mixed line ends', CLEAN.replace('\n', '\r\n')],
     ['empty rows', `\n${CLEAN.replaceAll('\n', '\n\n , ,\n')}`],
     ['a title above the header', `Riverside, by ID; name, address\n\n${CLEAN}`],
+    ['a title that starts with a quotation', `"Riverside" devices\n${CLEAN}`],
+    ['a title whose quotation never ends', `"Riverside devices\r\n${CLEAN}`],
+    [
+        'such a title above quoted headings',
+        '"Riverside" devices\n"Name","ID","Address"\n"Hall, east",0x00123456,1\nKüche,0x1234E567,2',
+    ],
     ['columns in another order', 'Name,ID,Address\n"Hall, east",0x00123456,1\nKüche,0x1234E567,2'],
     ['headings in another case', CLEAN.replace('ID,Address,Name', 'id,ADDRESS,name')],
     ['longer headings', CLEAN.replace('ID,Address,Name', 'Device ID,Address,device_name')],
@@ -77,6 +83,12 @@ test('rows are numbered as a spreadsheet shows them', async () => {
     const { problems } = await read('Title\n\nID,Name,Notes\n00123456,Hall,"two\nlines"\n\nnonsense,Loft');
 
     expect(problems).toMatchObject([{ row: 6 }]);
+});
+
+test('a title with quotation marks counts as a row', async () => {
+    const { problems } = await read('"Riverside" devices\nID,Name\nnonsense,Loft');
+
+    expect(problems).toMatchObject([{ row: 3 }]);
 });
 
 test('every problem is reported at once, in row order', async () => {
