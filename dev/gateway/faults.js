@@ -1,3 +1,5 @@
+import { COMMANDS } from './coordinator.js';
+
 export const FAULT_KINDS = {
     refuse: 'Refuse',
     silent: 'Stay silent',
@@ -28,6 +30,9 @@ export function createFaults() {
                 delayMs = DEFAULT_DELAY_MS,
             } = {},
         ) {
+            if (command !== '*' && !COMMANDS.includes(command)) {
+                throw new Error(`Unknown command "${command}". Use * or ${COMMANDS.join(', ')}.`);
+            }
             if (!FAULT_KINDS[kind]) {
                 throw new Error(`Unknown fault "${kind}". Use ${Object.keys(FAULT_KINDS).join(', ')}.`);
             }

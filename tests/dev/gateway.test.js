@@ -69,3 +69,9 @@ test('the control page flips a switch while the gateway runs', async () => {
 
     await expect(client.readSensors({ address: 1 })).rejects.toMatchObject({ kind: 'refused' });
 });
+
+test('a fault for a misspelt command is refused rather than ignored', async () => {
+    const gateway = await gatewayWith([]);
+
+    expect(() => gateway.faults.set('sensor.raed', 'refuse')).toThrow('Unknown command "sensor.raed"');
+});
