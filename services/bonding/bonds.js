@@ -10,6 +10,7 @@
 //   unconfirmed  a manual bond's reply was lost, and `hwId` is what was found at the address
 //   failed       `error` says why
 import { nextFreeAddress } from '../../utils/addresses';
+import { isBonded } from '../../utils/devices';
 import { defaultDeviceName, givenName } from '../../utils/names';
 import { nextName } from '../../utils/nameSuggestions';
 
@@ -35,13 +36,21 @@ export function holdersAmong(devices, bonds) {
     return [...devices, ...bonds.filter(isUnderWay).map((bond) => ({ ...bond, name: bondName(bond) }))];
 }
 
+// A new device at one of these would keep an unfinished renumbering from being resumed or put back.
+function placesInRenumbering(devices) {
+    return devices
+        .filter(isBonded)
+        .flatMap((device) => [{ address: device.renumberOrigin }, { address: device.renumberTarget }]);
+}
+
 // The address and name that follow the last bond's. Those of a failed bond are left for its next try.
 export function suggestNext(devices, bonds) {
     const last = bonds.filter((bond) => !bond.replacesId).at(-1);
     const holders = holdersAmong(devices, bonds);
     const spokenFor = [...holders, ...bonds.filter(hasFailed)];
+    const unclaimed = nextFreeAddress([...spokenFor, ...placesInRenumbering(devices)], last?.address);
     return {
-        address: nextFreeAddress(spokenFor, last?.address) ?? nextFreeAddress(holders),
+        address: unclaimed ?? nextFreeAddress(holders),
         name: last ? nextName(givenName(last), spokenFor) : '',
     };
 }

@@ -9,11 +9,17 @@ export async function listDeviceIds(sql, networkId) {
 }
 
 // Devices as the rest of the app knows them: each with its sensors and outputs, in index order.
+// `renumberOrigin` and `renumberTarget` are null unless the device is in an unfinished renumbering.
 export async function loadDevices(sql, ids) {
     if (ids.length === 0) return [];
 
+    const rows = await sql.all(
+        `SELECT devices.*, origin AS renumberOrigin, target AS renumberTarget
+         FROM devices LEFT JOIN renumberTargets USING (networkId, hwId) WHERE id IN (${placeholders(ids)})`,
+        ids,
+    );
     const devices = new Map();
-    for (const row of await sql.all(`SELECT * FROM devices WHERE id IN (${placeholders(ids)})`, ids)) {
+    for (const row of rows) {
         devices.set(row.id, {
             ...row,
             online: Boolean(row.online),

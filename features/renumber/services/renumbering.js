@@ -33,11 +33,9 @@ function createRenumbering(network) {
         return store.getState().unfinished;
     }
 
-    function saveUnfinished(unfinished, otherState) {
-        return network.database.write(
-            (sql) => setRenumberTargets(sql, network.id, unfinished),
-            () => store.setState({ unfinished, ...otherState }),
-        );
+    async function saveUnfinished(unfinished, otherState) {
+        await network.saveDevices((sql) => setRenumberTargets(sql, network.id, unfinished));
+        store.setState({ unfinished, ...otherState });
     }
 
     // The last move may have been made while the app was closed, or by hand.

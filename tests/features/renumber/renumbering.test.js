@@ -1,5 +1,6 @@
 import { renumberingOf } from '../../../features/renumber/services/renumbering';
 import { putBackDraft, resumeDraft, undoDraft } from '../../../features/renumber/utils/drafts';
+import { suggestNext } from '../../../services/bonding/bonds';
 import { passTime, until, waitOut } from '../../support/time';
 import { openNetworkWith, restart } from '../../support/world';
 import { addressesOn, draftOf, queueBond, roomsAt, runDraft, settleWith } from './support';
@@ -141,4 +142,36 @@ test('background reads wait until the plan has ended', async () => {
 
     const commands = gateway.requests.map(({ cmd }) => cmd).filter((cmd) => cmd !== 'status');
     expect(commands).toEqual(['renumber', 'renumber', 'renumber', 'sensor.read', 'sensor.read']);
+});
+
+describe('the address suggested for a new device', () => {
+    const suggestedAddress = (network) => suggestNext(network.store.getState().devices, []).address;
+
+    // Room 1 has left for 5, and Room 3 has yet to reach 2.
+    async function openWithHalfAPlan() {
+        const world = await openNetworkWith(roomsAt(1, 3));
+        world.gateway.faults.set('renumber', 'refuse', { after: 1 });
+        await runMoves(world.network, { 1: 5, 3: 2 });
+        return world;
+    }
+
+    test('is not one that an unfinished plan needs to resume or go back', async () => {
+        const { network } = await openWithHalfAPlan();
+
+        expect(suggestedAddress(network)).toBe(4);
+    });
+
+    test('still spares those after a restart', async () => {
+        const { network } = await restart(await openWithHalfAPlan());
+
+        expect(suggestedAddress(network)).toBe(4);
+    });
+
+    test('is the lowest again once the plan is left as is', async () => {
+        const { network } = await openWithHalfAPlan();
+
+        await renumberingOf(network).leaveAsIs();
+
+        expect(suggestedAddress(network)).toBe(1);
+    });
 });
