@@ -31,6 +31,30 @@ const importsOfPhoneAdapters = {
     message: 'Adapters are handed in by an entry point.',
 };
 
+const importsOfEntryPoint = {
+    target: layers,
+    from: ['index.js', 'Root.jsx'],
+    message: 'Nothing imports the entry point.',
+};
+
+const appFiles = [...layers.map((layer) => `${layer}/**`), 'index.js', 'Root.jsx'];
+
+// Node has these, so no test would notice that a phone does not.
+const builtInsToAvoid = [
+    { property: 'toSorted' },
+    { property: 'groupBy' },
+    { property: 'throwIfAborted' },
+    { object: 'AbortSignal' },
+    { object: 'crypto' },
+    { object: 'Array', property: 'fromAsync' },
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((builtIn) => ({ ...builtIn, message: 'Hermes and React Native cannot be relied on to have it.' }));
+
+const interfaceAndNativeModules = {
+    regex: '^(react|expo|@react-native|@expo|zustand$)',
+    message: 'Logic runs without React or a phone. Use a hook, or an adapter in services/phone.',
+};
+
 module.exports = defineConfig([
     globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/']),
     expoConfig,
@@ -44,6 +68,7 @@ module.exports = defineConfig([
                         ...importsBetweenFeatures,
                         importsOfTooling,
                         importsOfPhoneAdapters,
+                        importsOfEntryPoint,
                     ],
                 },
             ],
@@ -55,6 +80,33 @@ module.exports = defineConfig([
             // A device key must never reach the console.
             'no-console': 'error',
         },
+    },
+    {
+        files: appFiles,
+        rules: {
+            'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
+            // On a phone, `buffer` is the npm package.
+            'import/no-nodejs-modules': ['error', { allow: ['buffer'] }],
+            'no-restricted-properties': ['error', ...builtInsToAvoid],
+        },
+    },
+    {
+        files: appFiles,
+        ignores: ['services/phone/**'],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                {
+                    name: 'react-native-nfc-manager',
+                    message: 'It throws on import without its native module.',
+                },
+            ],
+        },
+    },
+    {
+        files: ['{services,utils}/**', 'features/*/{services,utils}/**'],
+        ignores: ['services/phone/**'],
+        rules: { 'no-restricted-imports': ['error', { patterns: [interfaceAndNativeModules] }] },
     },
     {
         files: ['dev/**', 'tests/**', '*.config.js'],
