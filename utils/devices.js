@@ -1,6 +1,7 @@
 import { LAST_ADDRESS } from '../constants/limits';
 import { nameKey } from './names';
 
+// One or two digits mean an address or part of a name: nearly every ID would match them too.
 const SHORTEST_ID_SEARCH = 3;
 
 export function isBonded(device) {
@@ -24,18 +25,25 @@ export function valuesReadAt(device) {
     return Math.min(...device.sensors.map((sensor) => sensor.lastReadAt));
 }
 
-// One or two digits mean an address or part of a name: nearly every ID would match them too.
+function matchesAddress(device, query) {
+    return /^\d+$/.test(query) && device.address === Number(query);
+}
+
+function matchesId(device, query) {
+    const digits = query.replace(/^0x/, '').toUpperCase();
+    return digits.length >= SHORTEST_ID_SEARCH && device.hwId.includes(digits);
+}
+
+// A default name holds the ID, which a short query must not match that way either.
+function matchesName(device, query) {
+    const name = query.length < SHORTEST_ID_SEARCH ? device.name.replace(device.hwId, '') : device.name;
+    return nameKey(name).includes(query);
+}
+
 export function searchDevices(devices, text) {
     const query = nameKey(text);
     if (query === '') return devices;
-
-    const idPart = query.replace(/^0x/, '').toUpperCase();
     return devices.filter(
-        (device) =>
-            (/^\d+$/.test(query) && device.address === Number(query)) ||
-            (idPart.length >= SHORTEST_ID_SEARCH && device.hwId.includes(idPart)) ||
-            nameKey(
-                query.length < SHORTEST_ID_SEARCH ? device.name.replace(device.hwId, '') : device.name,
-            ).includes(query),
+        (device) => matchesAddress(device, query) || matchesId(device, query) || matchesName(device, query),
     );
 }

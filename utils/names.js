@@ -43,11 +43,8 @@ export function freeName(wanted, takenNameKeys) {
     let name = wanted;
     for (let copy = 2; takenNameKeys.has(nameKey(name)); copy += 1) {
         const suffix = ` (${copy})`;
-        name =
-            [...wanted]
-                .slice(0, MAX_NAME_LENGTH - suffix.length)
-                .join('')
-                .trimEnd() + suffix;
+        const kept = [...wanted].slice(0, MAX_NAME_LENGTH - suffix.length);
+        name = kept.join('').trimEnd() + suffix;
     }
     return name;
 }

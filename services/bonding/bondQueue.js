@@ -9,8 +9,7 @@ import {
 } from '../database/pendingBonds';
 import { GatewayError } from '../gateway/errors';
 import { perNetwork } from '../network/perNetwork';
-import { selectIsConnected } from '../network/store';
-import { asListed, hasFailed, isUnderWay, isWaiting, suggestNext } from './bonds';
+import { asListed, hasFailed, isUnderWay, isWaiting } from './bonds';
 import { followBond, runBond } from './runBond';
 import { bondedDeviceWithId } from './sendBond';
 import { fulfilPendingBond } from './storedNames';
@@ -62,7 +61,7 @@ function createBondQueue(network) {
         const isSameDevice = (bond) => (hwId ? bond.hwId === hwId : !bond.hwId && bond.address === address);
         const twin = bonds().filter(isUnderWay).find(isSameDevice);
         if (twin) return twin.id;
-        if (!selectIsConnected(network.store.getState())) throw new GatewayError('offline');
+        if (!network.isConnected()) throw new GatewayError('offline');
         if (bondedDeviceWithId(network, hwId)) throw new GatewayError('refused', { code: 'already_bonded' });
 
         const id = network.newId();
@@ -125,7 +124,7 @@ function createBondQueue(network) {
         }
     }
 
-    network.store.subscribe((state) => (selectIsConnected(state) ? noteLateArrivals() : giveUpWaiting()));
+    network.store.subscribe(() => (network.isConnected() ? noteLateArrivals() : giveUpWaiting()));
     resumeStoredBonds().catch(network.reportError);
 
     return {
@@ -136,7 +135,6 @@ function createBondQueue(network) {
         disown,
         // Forgets the bonds that have ended in one of `states`, once the user has seen them.
         dismiss: (states) => discard((bond) => states.includes(bond.state)),
-        suggestNext: () => suggestNext(network.store.getState().devices, bonds()),
         whenIdle: () => turns.onIdle(),
     };
 }

@@ -41,9 +41,7 @@ async function succeed(network, hwId, update) {
 
     update({ state: 'reading', ...asListed(device) });
     // A device that does not answer yet stays marked for enumeration, and is asked again later.
-    await network
-        .readDevice(device.id, { enumerate: true })
-        .catch((error) => error instanceof GatewayError || network.reportError(error));
+    await network.tryToRead(device.id, { enumerate: true });
     update({ state: 'bonded' });
 }
 
@@ -64,13 +62,12 @@ export async function runBond(network, bond, turn) {
 
 // For a bond from before the app was last closed. If it was sent, the heartbeat's `status` decides it.
 export async function followBond(network, bond, update) {
-    const isOpen = () => network.store.getState().link.state !== 'closed';
     const isUndecided = (pending) => pending?.inFlight && !pending.foundHwId;
     try {
-        while (isOpen() && isUndecided(await storedBond(network, bond.id))) {
+        while (!network.isClosed() && isUndecided(await storedBond(network, bond.id))) {
             await pause(LOOK_AGAIN_MS);
         }
-        if (isOpen()) await succeed(network, bond.hwId, update);
+        if (!network.isClosed()) await succeed(network, bond.hwId, update);
     } catch (error) {
         await fail(network, bond, error, update);
     }

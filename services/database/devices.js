@@ -1,11 +1,12 @@
+import { idsOf } from '../../utils/ids';
 import { cleanName, nameKey } from '../../utils/names';
 import { listOutputs } from './outputs';
 import { placeholders, rowPlaceholders } from './placeholders';
 import { listSensors } from './sensors';
 
-export async function listDeviceIds(sql, networkId) {
+export async function listDevices(sql, networkId) {
     const rows = await sql.all('SELECT id FROM devices WHERE networkId = ?', [networkId]);
-    return rows.map((row) => row.id);
+    return loadDevices(sql, idsOf(rows));
 }
 
 // Devices as the rest of the app knows them: each with its sensors and outputs, in index order.
@@ -65,7 +66,7 @@ async function runOnDevices(sql, statement, ids) {
 export async function setAddresses(sql, moves) {
     if (moves.length === 0) return [];
 
-    const ids = moves.map(({ id }) => id);
+    const ids = idsOf(moves);
     const rows = moves.map(({ id, address }) => [id, address]);
     await runOnDevices(sql, 'UPDATE devices SET address = NULL', ids);
     await sql.run(
@@ -80,7 +81,7 @@ export async function setAddresses(sql, moves) {
 export async function setNames(sql, renames) {
     if (renames.length === 0) return [];
 
-    const ids = renames.map(({ id }) => id);
+    const ids = idsOf(renames);
     const rows = renames.map(({ id, name }) => [id, cleanName(name), nameKey(name)]);
     await runOnDevices(sql, 'UPDATE devices SET nameKey = NULL', ids);
     await sql.run(

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { MAX_LOG_ENTRIES } from '../../constants/limits';
+import { idsOf } from '../../utils/ids';
 import { placeholders, rowPlaceholders } from './placeholders';
 
 const SUMMARY_COLUMNS = ['at', 'direction', 'address', 'hwId', 'command', 'status', 'length'];
@@ -73,7 +74,7 @@ export async function listExpiredLogIds(sql, now) {
          WHERE networkId = networks.id AND at < ? - logRetentionDays * ? LIMIT ?`,
         [now, millisecondsInDay, ROWS_PER_STATEMENT],
     );
-    return rows.map((row) => row.id);
+    return idsOf(rows);
 }
 
 export async function deleteLogEntries(sql, ids) {

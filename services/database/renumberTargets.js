@@ -1,3 +1,4 @@
+import { idsOf } from '../../utils/ids';
 import { rowPlaceholders } from './placeholders';
 
 export function listRenumberTargets(sql, networkId) {
@@ -11,7 +12,7 @@ async function listPlannedDeviceIds(sql, networkId) {
         'SELECT id FROM devices JOIN renumberTargets USING (networkId, hwId) WHERE networkId = ?',
         [networkId],
     );
-    return rows.map((row) => row.id);
+    return idsOf(rows);
 }
 
 async function insertTargets(sql, networkId, targets) {

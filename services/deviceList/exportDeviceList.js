@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import Papa from 'papaparse';
 import { byAddress } from '../../utils/devices';
-import { listDeviceIds, loadDevices } from '../database/devices';
+import { listDevices } from '../database/devices';
 import { findNetwork } from '../database/networks';
 import { guardText } from './textCells';
 
@@ -26,7 +26,7 @@ function fileNameFor(networkName) {
 export async function exportDeviceList({ database, adapters }, networkId) {
     const { record, devices } = await database.read(async (sql) => ({
         record: await findNetwork(sql, networkId),
-        devices: await loadDevices(sql, await listDeviceIds(sql, networkId)),
+        devices: await listDevices(sql, networkId),
     }));
     await adapters.files.share({
         name: fileNameFor(record.name),

@@ -128,6 +128,7 @@ export function createLink({ openSocket, gatewayId, getEndpoint, listeners }) {
 
     return {
         isConnected,
+        isClosed,
         refresh,
         check,
         onRadio,

@@ -1,15 +1,12 @@
-import { GatewayError } from '../gateway/errors';
 import { Priority } from '../gateway/radioQueue';
 
 // Fills the radio's idle time, one request at a time: new devices first, then the reading round.
-export function createBackgroundReads({ link, readDevice, enumerations, rounds, reportError }) {
+export function createBackgroundReads({ link, tryToRead, enumerations, rounds }) {
     let isWorking = false;
 
-    // A device that does not answer shows as offline; only a fault of the phone's needs telling.
-    function read(device) {
-        return readDevice(device.id, { priority: Priority.background })
-            .catch((error) => error instanceof GatewayError || reportError(error))
-            .then(enumerations.showProgress);
+    async function read(device) {
+        await tryToRead(device.id, { priority: Priority.background });
+        enumerations.showProgress();
     }
 
     async function nextDevice() {

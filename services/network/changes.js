@@ -4,7 +4,7 @@ import { GatewayError } from '../gateway/errors';
 const CHECK_AGAIN_MS = 500;
 
 // The one way for a change to travel: command, then `status`, then reconcile. Nothing is sent twice.
-export function createChanges({ link, store }) {
+export function createChanges(link) {
     let commandsStarted = 0;
     let commandsEnded = 0;
 
@@ -27,18 +27,22 @@ export function createChanges({ link, store }) {
         }
     }
 
-    // Waits for as long as it takes, through reconnects too.
-    async function learnOutcome({ mustSettle, onChecking }) {
-        const isConclusive = (status) => !(mustSettle && status.changing);
-        const ask = (options) => link.refresh(options).then(isConclusive, () => false);
+    // Whether a `status` came back that shows what the command did. After a lost reply the command
+    // may still be running, so the gateway must also have stopped changing.
+    async function askForOutcome(wasReplyLost, options) {
+        const status = await link.refresh(options).catch(() => null);
+        return status !== null && !(wasReplyLost && status.changing);
+    }
 
-        if (mustSettle) onChecking?.();
-        if (await ask()) return;
-        if (!mustSettle) onChecking?.();
+    // Waits for as long as it takes, through reconnects too.
+    async function learnOutcome(wasReplyLost, onChecking) {
+        if (wasReplyLost) onChecking?.();
+        if (await askForOutcome(wasReplyLost)) return;
+        if (!wasReplyLost) onChecking?.();
         do {
-            if (store.getState().link.state === 'closed') throw new GatewayError('dropped');
+            if (link.isClosed()) throw new GatewayError('dropped');
             await pause(CHECK_AGAIN_MS);
-        } while (!(await ask({ quiet: true })));
+        } while (!(await askForOutcome(wasReplyLost, { quiet: true })));
     }
 
     // Resolves once the change is in the store: with the reply, or with undefined if that was lost.
@@ -52,7 +56,7 @@ export function createChanges({ link, store }) {
         // The radio is held to the end, so whatever waits behind this sees the new addresses.
         return link.onRadio(async (gateway) => {
             const { reply, error } = await sendCommand(gateway, { intend, send });
-            await learnOutcome({ mustSettle: Boolean(error?.outcomeUnknown), onChecking });
+            await learnOutcome(Boolean(error?.outcomeUnknown), onChecking);
 
             if (!error || happened?.()) return reply;
             if (!error.outcomeUnknown) throw error;

@@ -1,4 +1,4 @@
-import { listDeviceIds, loadDevices } from '../database/devices';
+import { listDevices } from '../database/devices';
 import { findNetwork } from '../database/networks';
 import { createLink } from '../gateway/link';
 import { createAttempts } from './attempts';
@@ -27,7 +27,7 @@ export async function openNetwork(networkId, { database, adapters, reportError }
     const record = await database.read((sql) => findNetwork(sql, networkId));
     if (!record) return null;
 
-    const devices = await database.read(async (sql) => loadDevices(sql, await listDeviceIds(sql, networkId)));
+    const devices = await database.read((sql) => listDevices(sql, networkId));
     return runNetwork(createNetworkStore(record, devices), { database, adapters, reportError });
 }
 
@@ -57,9 +57,9 @@ function runNetwork(store, { database, adapters, reportError }) {
             onTraffic: logWriter.note,
         },
     });
-    const changes = createChanges({ link, store });
-    const readDevice = createReader({ link, store, records, attempts });
-    const readInBackground = createBackgroundReads({ link, readDevice, enumerations, rounds, reportError });
+    const changes = createChanges(link);
+    const { readDevice, tryToRead } = createReader({ link, store, records, attempts, reportError });
+    const readInBackground = createBackgroundReads({ link, tryToRead, enumerations, rounds });
 
     function showLink(linkState) {
         const wasConnected = selectIsConnected(store.getState());
@@ -109,12 +109,15 @@ function runNetwork(store, { database, adapters, reportError }) {
         deviceToAddress: (id) => deviceToAddress(store, id),
         bondedDevices: () => bondedDevices(store),
 
+        isConnected: link.isConnected,
+        isClosed: link.isClosed,
         refresh: link.refresh,
         reconnect: link.reconnect,
         onRadio: link.onRadio,
         withoutBackgroundReads: link.withoutBackground,
         change: changes.change,
         readDevice,
+        tryToRead,
         saveDevices: records.saveDevices,
         saveRecord: records.saveRecord,
         saveLog: logWriter.save,

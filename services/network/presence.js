@@ -1,3 +1,4 @@
+import { idsOf } from '../../utils/ids';
 import { markOffline, markOnline, markSeen } from '../database/devices';
 import { bondedDevices, deviceAt } from './store';
 
@@ -41,11 +42,11 @@ export function createPresence({ store, records, attempts, rounds }) {
         sightings.clear();
         await records.saveDevices(async (sql) => {
             const outdated = findOutdated();
-            const idsShownAs = (online) =>
-                outdated.filter((device) => device.online === online).map(({ id }) => id);
+            const goneQuiet = outdated.filter((device) => device.online);
+            const seenInTime = outdated.filter((device) => !device.online);
             return [
-                ...(await markOffline(sql, idsShownAs(true))),
-                ...(await markOnline(sql, idsShownAs(false))),
+                ...(await markOffline(sql, idsOf(goneQuiet))),
+                ...(await markOnline(sql, idsOf(seenInTime))),
                 ...(await markSeen(sql, seen)),
             ];
         });

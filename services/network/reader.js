@@ -4,7 +4,7 @@ import { isFromDevice, matchesStoredSensors, saveEnumeration, saveReading } from
 import { deviceToAddress, findDevice } from './store';
 
 // Reads one device, and stores the values only if they are certainly that device's.
-export function createReader({ link, store, records, attempts }) {
+export function createReader({ link, store, records, attempts, reportError }) {
     async function ask(gateway, device, { enumerate, index }) {
         attempts.noteAsked(device.id);
         try {
@@ -55,7 +55,7 @@ export function createReader({ link, store, records, attempts }) {
     }
 
     // `options` may have `sensorId` (read only that one), `enumerate` and `priority`.
-    return async function readDevice(deviceId, options = {}) {
+    async function readDevice(deviceId, options = {}) {
         if (await askAndSave(deviceId, options)) return;
 
         // Another phone has moved the device or reordered its sensors.
@@ -64,5 +64,17 @@ export function createReader({ link, store, records, attempts }) {
 
         attempts.noteFailed(deviceId);
         throw new GatewayError('refused', { code: 'wrong_device' });
-    };
+    }
+
+    // For a read that the user did not ask for. A device that does not answer shows as offline, so
+    // only a fault of the phone's needs telling.
+    async function tryToRead(deviceId, options) {
+        try {
+            await readDevice(deviceId, options);
+        } catch (error) {
+            if (!(error instanceof GatewayError)) reportError(error);
+        }
+    }
+
+    return { readDevice, tryToRead };
 }

@@ -1,4 +1,5 @@
 import { isBonded } from '../../utils/devices';
+import { idsOf } from '../../utils/ids';
 import { defaultDeviceName } from '../../utils/names';
 import { fulfilStoredNames } from '../bonding/storedNames';
 import {
@@ -8,8 +9,6 @@ import {
     setAddresses,
     unmarkForRemoval,
 } from '../database/devices';
-
-const idsOf = (devices) => devices.map((device) => device.id);
 
 // Makes the stored `devices` agree with the `nodes` that the gateway lists, matching them by hwId.
 // This is the only code that writes an address. Returns the ids of the devices that changed.

@@ -1,4 +1,5 @@
 import { isBonded } from '../../utils/devices';
+import { idsOf } from '../../utils/ids';
 import { steadyNow } from '../../utils/steadyNow';
 import { bondedDevices, findDevice } from './store';
 
@@ -24,16 +25,16 @@ export function createRounds({ store, attempts, isAutoReadAllowed }) {
     // A device that was read a moment ago sits the round out. One that keeps failing sits out several.
     function isDue(id) {
         const { askedAt, failures } = attempts.of(id);
-        if (!attempts.keepsFailing(id)) return steadyNow() - askedAt >= chosenIntervalMs() / 2;
-        return (
-            steadyNow() - askedAt >= intervalInForceMs() * Math.min(2 ** (failures - 1), MOST_ROUNDS_SKIPPED)
-        );
+        const sinceAsked = steadyNow() - askedAt;
+        if (!attempts.keepsFailing(id)) return sinceAsked >= chosenIntervalMs() / 2;
+        const roundsToSkip = Math.min(2 ** (failures - 1), MOST_ROUNDS_SKIPPED);
+        return sinceAsked >= roundsToSkip * intervalInForceMs();
     }
 
     // Longest unread first, so a round that was cut short carries on where it was. Failing devices go last.
     function inReadingOrder() {
         const compare = (first, second) => first.failures - second.failures || first.askedAt - second.askedAt;
-        const ids = bondedDevices(store).map((device) => device.id);
+        const ids = idsOf(bondedDevices(store));
         return ids.sort((first, second) => compare(attempts.of(first), attempts.of(second)));
     }
 

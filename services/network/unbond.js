@@ -1,4 +1,5 @@
 import { isBonded } from '../../utils/devices';
+import { idsOf } from '../../utils/ids';
 import { deleteDevices, markForRemoval } from '../database/devices';
 import { GatewayError } from '../gateway/errors';
 
@@ -33,12 +34,8 @@ export function meansUnreachable(error) {
 // Deletes devices that are no longer bonded. Sends nothing, and spares any that has come back meanwhile.
 export function forgetDevices(network, deviceIds) {
     return network.saveDevices((sql) => {
-        const unbonded = network.store
-            .getState()
-            .devices.filter((device) => deviceIds.includes(device.id) && !isBonded(device));
-        return deleteDevices(
-            sql,
-            unbonded.map((device) => device.id),
-        );
+        const { devices } = network.store.getState();
+        const unbonded = devices.filter((device) => deviceIds.includes(device.id) && !isBonded(device));
+        return deleteDevices(sql, idsOf(unbonded));
     });
 }

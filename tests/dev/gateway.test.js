@@ -1,16 +1,11 @@
 import { QUANTITIES } from '../../constants/quantities';
 import { serveControlPage } from '../../dev/gateway/controlPage';
+import { plainClient } from '../../dev/gateway/plainClient';
 import { sampleBuilding } from '../../dev/gateway/sampleBuilding';
 import { deviceCode } from '../../dev/gateway/units';
-import { openNodeSocket } from '../../dev/standIns/socket';
-import { createConnection } from '../../services/gateway/connection';
-import { gatewayOperations } from '../../services/gateway/operations';
-import { connectSocket } from '../../services/gateway/socket';
 import { passTime, waitOut } from '../support/time';
 import { gatewayWith } from '../support/world';
 
-const clientOf = async (gateway) =>
-    gatewayOperations(createConnection(await connectSocket(openNodeSocket, gateway)));
 const pageOf = (gateway) => `http://${gateway.host}:${gateway.port}/`;
 
 test('the sample building has every quantity', () => {
@@ -25,7 +20,7 @@ test.each([200, 239])('a sample building of %d stays within the addresses', (cou
 
 test('a bond with the wrong key fails', async () => {
     const gateway = await gatewayWith([]);
-    const client = await clientOf(gateway);
+    const client = await plainClient(gateway);
 
     const bond = client.bondWithKey({ hwId: gateway.addUnit().hwId, address: 1 }, '0'.repeat(32));
 
@@ -34,7 +29,7 @@ test('a bond with the wrong key fails', async () => {
 
 test("one client's bond shows as changing to another", async () => {
     const gateway = await gatewayWith([], { realistic: true });
-    const [first, second] = [await clientOf(gateway), await clientOf(gateway)];
+    const [first, second] = [await plainClient(gateway), await plainClient(gateway)];
     gateway.addUnit({ buttonPressed: true });
     const bond = first.bondByButton(1);
     await passTime(500);
@@ -44,7 +39,9 @@ test("one client's bond shows as changing to another", async () => {
 });
 
 test('requests beyond the 32 that wait are refused as busy', async () => {
-    const client = await clientOf(await gatewayWith([{ address: 1, requestMs: 100 }], { realistic: true }));
+    const client = await plainClient(
+        await gatewayWith([{ address: 1, requestMs: 100 }], { realistic: true }),
+    );
 
     const reads = await waitOut(
         Promise.allSettled(Array.from({ length: 34 }, () => client.readSensors({ address: 1 }))),
@@ -63,7 +60,7 @@ test("the control page shows a spare device's code", async () => {
 
 test('the control page flips a switch while the gateway runs', async () => {
     const gateway = await gatewayWith([{ address: 1 }], { servePage: serveControlPage });
-    const client = await clientOf(gateway);
+    const client = await plainClient(gateway);
 
     await fetch(pageOf(gateway), { method: 'POST', body: 'action=fault&command=sensor.read&kind=refuse' });
 

@@ -8,7 +8,6 @@ import { gatewayWith, newPhone, startAppOn } from './world';
 export const nodesAt = (...addresses) => addresses.map((address) => ({ address }));
 export const commandsSentTo = (gateway) => gateway.requests.map((request) => request.cmd);
 export const savedNetworks = (app) => app.database.read(listNetworks);
-export const openNetworkOf = (app) => app.store.getState().network;
 
 // Without an `app`, this is on a new phone.
 export async function startFlow({ intent = 'join', app: runningApp } = {}) {
@@ -23,7 +22,7 @@ export async function startFlow({ intent = 'join', app: runningApp } = {}) {
 export async function connectTo(gateway, { name = '', ...flowOptions } = {}) {
     const world = await startFlow(flowOptions);
     await waitOut(world.flow.connect({ host: gateway.host, port: gateway.port, name }));
-    return { ...world, gateway, network: openNetworkOf(world.app) };
+    return { ...world, gateway, network: world.app.store.getState().network };
 }
 
 // Switches `gateway` off, and resolves with the same gateway on the same port of another host.

@@ -6,7 +6,6 @@ import {
     updateNetwork,
 } from '../../../services/database/networks';
 import { reconcile } from '../../../services/network/reconcile';
-import { selectIsConnected } from '../../../services/network/store';
 import { formatEndpoint } from '../../../utils/hosts';
 import { nameOrHost } from '../utils/networkNames';
 
@@ -30,7 +29,7 @@ export async function editNetwork(app, networkId, { name, host, port }) {
 
     const hasMoved = formatEndpoint(network.store.getState().record) !== formatEndpoint(changes);
     await network.saveRecord(changes);
-    const needsLink = hasMoved || !selectIsConnected(network.store.getState());
+    const needsLink = hasMoved || !network.isConnected();
     if (needsLink) network.reconnect();
 }
 

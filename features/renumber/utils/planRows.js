@@ -1,4 +1,5 @@
 // What a plan's list says of each device: its journey, and a { status, text } that says how it stands.
+import { defaultDeviceName } from '../../../utils/names';
 import { indexByHwId } from './planner';
 
 const NOT_BONDED = { status: 'failed', text: 'Not bonded' };
@@ -12,7 +13,7 @@ export function journeysOf(devices, targets, steps) {
     const parkingOf = indexByHwId(steps.filter((step) => step.parks));
     const journeys = targets.map(({ hwId, target }) => ({
         hwId,
-        name: deviceWith.get(hwId)?.name ?? `Device ${hwId}`,
+        name: deviceWith.get(hwId)?.name ?? defaultDeviceName(hwId),
         from: deviceWith.get(hwId)?.address ?? null,
         via: parkingOf.get(hwId)?.to ?? null,
         to: target,

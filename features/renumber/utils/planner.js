@@ -13,7 +13,7 @@ export function unmetTargets(devices, targets) {
     );
 }
 
-function rangeProblem(device, target) {
+function targetProblem(device, target) {
     if (target > LAST_ADDRESS) {
         return {
             title: `The plan runs past ${LAST_ADDRESS}`,
@@ -48,7 +48,8 @@ export function planProblem(devices, targets) {
                 text: 'The gateway does not list it. Plan again without it.',
             };
         }
-        if (rangeProblem(device, target)) return rangeProblem(device, target);
+        const outOfRange = targetProblem(device, target);
+        if (outOfRange) return outOfRange;
         if (targetOf.get(hwId).target !== target || claimants.get(target) === device) {
             return { title: `${device.name} is in the plan twice`, text: 'Give each device one address.' };
         }

@@ -8,7 +8,6 @@ const LOOK_AGAIN_MS = 500;
 // Resolves with the devices that missed the change, or with null if the reply that lists them was lost.
 export async function changeRadio(network, { rfChannel, txPower }, onChecking) {
     const record = () => network.store.getState().record;
-    const isOpen = () => network.store.getState().link.state !== 'closed';
     // The request carries both values, so the one that the user left alone goes as the gateway has it.
     const wanted = () => ({
         rfChannel: rfChannel ?? record().rfChannel,
@@ -19,7 +18,7 @@ export async function changeRadio(network, { rfChannel, txPower }, onChecking) {
     // `status` does not count a radio change as `changing`, so only time tells that one will never come.
     async function waitForBroadcast(endsBy) {
         onChecking?.();
-        while (!happened() && isOpen() && steadyNow() < endsBy) {
+        while (!happened() && !network.isClosed() && steadyNow() < endsBy) {
             await pause(LOOK_AGAIN_MS);
         }
     }

@@ -1,7 +1,6 @@
 import { markForRemoval } from '../../../services/database/devices';
 import { forgetDevices } from '../../../services/network/unbond';
-
-const idsOf = (devices) => devices.map((device) => device.id);
+import { idsOf } from '../../../utils/ids';
 
 // Unbonds every device, and deletes none that the gateway still lists.
 // Resolves with whether the gateway is now empty.

@@ -54,14 +54,22 @@ test('another gateway at a saved host is not shown as saved', async () => {
     expect(state().gateways).toMatchObject([{ saved: null }]);
 });
 
-test('a socket is opened only to hosts that answer HTTP, and carries only a status', async () => {
+test('a socket is opened only to hosts that answer HTTP', async () => {
     const gateway = await gatewayWith([], { hosts: ['127.0.0.1', '127.0.0.254'] });
     const { search, sockets } = await newSearch(async (url) => isLoopback(url) && answersHttp(url));
 
     await search.start(gateway.port);
 
     expect(hostsGivenTo(sockets).sort()).toEqual(['127.0.0.1', '127.0.0.254']);
-    expect(commandsSentTo(gateway)).toEqual(['status', 'status']);
+});
+
+test('a gateway that is found is sent nothing but a status', async () => {
+    const gateway = await gatewayWith([]);
+    const { search } = await newSearch();
+
+    await waitOut(search.start(gateway.port));
+
+    expect(commandsSentTo(gateway)).toEqual(['status']);
 });
 
 test('a gateway with two hosts is listed once', async () => {

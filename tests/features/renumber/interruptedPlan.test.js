@@ -64,15 +64,13 @@ describe.each([
         return world;
     }
 
-    test.each(STEPS)(
-        'at step %i, the phone agrees with the gateway and no reading changes owner',
-        async (step) => {
-            const world = await interruptedAt(step);
+    test.each(STEPS)('at step %i, the phone agrees with the gateway', async (step) => {
+        expectAgreement(await interruptedAt(step));
+    });
 
-            expectAgreement(world);
-            await expectOwnReadings(world);
-        },
-    );
+    test.each(STEPS)('at step %i, no reading changes owner', async (step) => {
+        await expectOwnReadings(await interruptedAt(step));
+    });
 
     test.each(STEPS)('at step %i, resuming reaches the targets', async (step) => {
         const world = await interruptedAt(step);

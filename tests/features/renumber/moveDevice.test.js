@@ -54,7 +54,16 @@ test('a move that the gateway refuses changes nothing', async () => {
     expect(network.deviceAt(1).name).toBe('Hall');
 });
 
-test('a move whose reply is lost is checked, and not sent again', async () => {
+test('a move whose reply is lost is not sent again', async () => {
+    const { gateway, network } = await openNetworkWith([HALL]);
+    gateway.faults.set('renumber', 'loseReply');
+
+    await waitOut(move(network, 1, 9));
+
+    expect(gateway.requestsFor('renumber')).toHaveLength(1);
+});
+
+test('the caller is told when a move is being checked', async () => {
     const { gateway, network } = await openNetworkWith([HALL]);
     const onChecking = jest.fn();
     gateway.faults.set('renumber', 'loseReply');
@@ -62,7 +71,6 @@ test('a move whose reply is lost is checked, and not sent again', async () => {
     await waitOut(move(network, 1, 9, { onChecking }));
 
     expect(onChecking).toHaveBeenCalled();
-    expect(gateway.requestsFor('renumber')).toHaveLength(1);
 });
 
 test('a stale list never moves the device that has taken the address', async () => {

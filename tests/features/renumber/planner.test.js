@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { fewestMoves } from '../../../dev/bench/fewestMoves';
 import { planMoves, planProblem } from '../../../features/renumber/utils/planner';
 import { ALL_ADDRESSES } from '../../../utils/addresses';
 
@@ -32,24 +33,6 @@ function forEveryPlan(check) {
     fc.assert(property, { seed: 5, numRuns: 200 });
 }
 
-function fewestMoves(devices, targets) {
-    const addressOf = new Map(devices.map(({ hwId, address }) => [hwId, address]));
-    const next = new Map(
-        targets.map(({ hwId, target }) => [addressOf.get(hwId), target]).filter(([from, to]) => from !== to),
-    );
-    let count = next.size;
-    for (const start of next.keys()) {
-        let address = start;
-        while (next.has(address)) {
-            const following = next.get(address);
-            next.delete(address);
-            address = following;
-        }
-        if (address === start) count += 1;
-    }
-    return count;
-}
-
 test('every plan reaches its targets and moves nothing else', () => {
     forEveryPlan(({ devices, targets, steps }) => {
         const before = devices.map(({ hwId, address }) => [hwId, address]);
@@ -74,7 +57,10 @@ test('no plan moves a device onto a used address', () => {
 
 test('every plan has one move for each device that changes, and one for each cycle', () => {
     forEveryPlan(({ devices, targets, steps }) => {
-        expect(steps).toHaveLength(fewestMoves(devices, targets));
+        const addressOf = new Map(devices.map(({ hwId, address }) => [hwId, address]));
+        const journeys = targets.map(({ hwId, target }) => [addressOf.get(hwId), target]);
+
+        expect(steps).toHaveLength(fewestMoves(journeys));
     });
 });
 

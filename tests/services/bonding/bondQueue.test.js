@@ -1,3 +1,4 @@
+import { suggestNext } from '../../../services/bonding/bonds';
 import { bondsOf, devicesOf, openQueueWith, SECOND_SPARE, SPARE, SPARES } from '../../support/bonding';
 import { until } from '../../support/time';
 import { linkState } from '../../support/world';
@@ -36,11 +37,11 @@ test('a device that is already bonded is refused', async () => {
 });
 
 test('the suggestion follows the last waiting device and skips what is taken', async () => {
-    const { queue, add } = await openQueueWith([{ address: 4, name: 'Desk 04' }]);
+    const { network, add } = await openQueueWith([{ address: 4, name: 'Desk 04' }]);
 
     addDesks(add);
 
-    expect(queue.suggestNext()).toEqual({ address: 5, name: 'Desk 05' });
+    expect(suggestNext(devicesOf(network), bondsOf(network))).toEqual({ address: 5, name: 'Desk 05' });
 });
 
 test('a waiting device that is taken out is never sent', async () => {

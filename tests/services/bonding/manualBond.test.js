@@ -64,12 +64,17 @@ test('a device whose label failed and whose button worked is counted once', asyn
 });
 
 describe('when the reply is lost', () => {
-    test('the device at the address is not named until the user confirms it', async () => {
-        const { network, queue, bond } = await withButtonPressed('loseReply');
-        const { id, state } = await bond({}, MANUAL);
-        expect([state, network.deviceAt(7).name]).toEqual(['unconfirmed', 'Device 0A1B2C3D']);
+    test('the user is asked before the device at the address is named', async () => {
+        const { network, bond } = await withButtonPressed('loseReply');
 
-        await queue.confirm(id);
+        expect(await bond({}, MANUAL)).toMatchObject({ state: 'unconfirmed' });
+        expect(network.deviceAt(7).name).toBe('Device 0A1B2C3D');
+    });
+
+    test('a device that the user confirms is named', async () => {
+        const { network, queue, bond } = await withButtonPressed('loseReply');
+
+        await queue.confirm((await bond({}, MANUAL)).id);
 
         expect(network.deviceAt(7).name).toBe('Hall');
     });

@@ -14,12 +14,19 @@ async function openWithOldUnit() {
     return { ...world, old, replace: () => world.bond(SPARE, { replacesId: old.id }) };
 }
 
-test('the new unit takes the address and name, and the old one keeps its readings', async () => {
-    const { network, old, replace } = await openWithOldUnit();
+test('the new unit takes the address and name', async () => {
+    const { network, replace } = await openWithOldUnit();
 
     await replace();
 
     expect(devicesOf(network)).toMatchObject(REPLACED);
+});
+
+test('the old unit keeps its readings', async () => {
+    const { network, old, replace } = await openWithOldUnit();
+
+    await replace();
+
     expect(await readingsOf(network, network.findDevice(old.id).sensors[0])).toEqual([18]);
 });
 

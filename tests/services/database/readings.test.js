@@ -22,6 +22,18 @@ test('a day of 8,640 readings is thinned to two a bucket', async () => {
     expect(await chartValuesOf(rising)).toHaveLength(288);
 });
 
+test('readings are thinned on iOS too, which binds every number as REAL', async () => {
+    const app = await startAppOn(newPhone());
+    await storeReadings(app, SENSOR, [1, 2, 3], { from: 0 });
+    const asOnIos = (sql) => ({
+        all: (statement, values) => sql.all(statement.replaceAll('?', 'CAST(? AS REAL)'), values),
+    });
+
+    const readings = await app.database.read((sql) => listChartReadings(asOnIos(sql), SENSOR.key, DAY));
+
+    expect(readings).toMatchObject([{ value: 1 }, { value: 3 }]);
+});
+
 test.each([90, -40])('a spike to %d that lasts one reading survives the thinning', async (spike) => {
     expect(await chartValuesOf(Array(8640).fill(20).with(4321, spike))).toContain(spike);
 });

@@ -53,19 +53,33 @@ test('heartbeats keep the link up while the radio is busy', async () => {
     expect(linkState(network)).toBe('connected');
 });
 
-test('a different gateway at the saved host is sent nothing but status', async () => {
-    const { gateway, network } = await withGatewayStopped();
-    gateway.mesh.gatewayId = 'next door';
-    gateway.addUnit({ address: 2 });
-    network.setHomeInFront(true);
+describe('a different gateway at the saved host', () => {
+    async function withNeighboursGateway() {
+        const world = await withGatewayStopped();
+        world.gateway.mesh.gatewayId = 'next door';
+        world.gateway.addUnit({ address: 2 });
+        world.network.setHomeInFront(true);
+        await world.gateway.start();
+        await passTime(70_000);
+        return world;
+    }
 
-    await gateway.start();
-    await passTime(70_000);
+    test('is sent nothing but status', async () => {
+        const { gateway } = await withNeighboursGateway();
 
-    expect(new Set(gateway.requests.map((request) => request.cmd))).toEqual(new Set(['status']));
-    expect(network.store.getState()).toMatchObject({
-        link: { error: { kind: 'differentGateway' } },
-        devices: [{ address: 1 }],
+        expect(new Set(gateway.requests.map((request) => request.cmd))).toEqual(new Set(['status']));
+    });
+
+    test('has none of its devices imported', async () => {
+        const { network } = await withNeighboursGateway();
+
+        expect(network.store.getState().devices).toMatchObject([{ address: 1 }]);
+    });
+
+    test('is given as the reason that the link is down', async () => {
+        const { network } = await withNeighboursGateway();
+
+        expect(network.store.getState().link.error.kind).toBe('differentGateway');
     });
 });
 

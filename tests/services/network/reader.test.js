@@ -64,13 +64,22 @@ test('a reply with neither hwId nor slot is matched by address and index', async
     expect(gateway.requestsFor('sensor.enumerate')).toEqual([]);
 });
 
-test('a sensor that failed to measure has no value, and its device stays online', async () => {
+test('a sensor that failed to measure has no value', async () => {
     const { gateway, network } = await openNetworkWith([{ address: 1, sensors: [thermometer(20)] }]);
     gateway.nodeAt(1).sensors[0].value = null;
 
     await read(network, 1);
 
-    expect(network.deviceAt(1)).toMatchObject({ online: true, sensors: [{ lastValue: null }] });
+    expect(network.deviceAt(1).sensors[0].lastValue).toBeNull();
+});
+
+test('a device whose sensor failed to measure stays online', async () => {
+    const { gateway, network } = await openNetworkWith([{ address: 1, sensors: [thermometer(20)] }]);
+    gateway.nodeAt(1).sensors[0].value = null;
+
+    await read(network, 1);
+
+    expect(network.deviceAt(1).online).toBe(true);
 });
 
 test('reading one sensor asks for its index', async () => {

@@ -1,0 +1,3 @@
+export function idsOf(records) {
+    return records.map((record) => record.id);
+}
