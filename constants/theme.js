@@ -72,6 +72,6 @@ export const typeScale = {
 // How far text follows the phone's text size. Headings are already large, and `tight` is for bars and tags.
 export const maxTextScale = { text: 2, field: 1.6, subtitle: 1.6, title: 1.4, tight: 1.35 };
 
-export const spacing = { xs: 4, dense: 6, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 };
+export const spacing = { xs: 4, dense: 6, sm: 8, md: 12, lg: 16, gutter: 20, xxl: 32 };
 export const radii = { tag: 12, row: 16, card: 20, sheet: 28, round: 999 };
 export const sizes = { touch: 44, header: 52, control: 56, formWidth: 520, wideScreen: 600, tallScreen: 740 };
