@@ -113,9 +113,10 @@ if (Platform.OS === 'ios') {
         });
 
         test("VoiceOver's escape gesture closes a sheet", async () => {
-            const heading = await openUnbondSheet();
+            await openUnbondSheet();
+            const [sheet] = screen.container.queryAll((view) => Boolean(view.props.onAccessibilityEscape));
 
-            await fireEvent(heading, 'accessibilityEscape');
+            await fireEvent(sheet, 'accessibilityEscape');
             await wait(500);
 
             expect(screen.queryByText('Unbond this device?')).toBeNull();

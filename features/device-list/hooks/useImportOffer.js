@@ -1,4 +1,5 @@
 import { useCallback, useEffect } from 'react';
+import { useApp } from '../../../hooks/useApp';
 import { useNetwork, useNetworkState } from '../../../hooks/useNetwork';
 import { selectIsConnected } from '../../../services/network/store';
 import { isBonded } from '../../../utils/devices';
@@ -12,14 +13,15 @@ const selectHasRoom = (state) => selectIsConnected(state) && !state.importProgre
 
 // The offer stands until a device has a name, or until it is dismissed for this network.
 export default function useImportOffer() {
+    const { toasts } = useApp();
     const network = useNetwork();
     const isDismissed = useNetworkState((state) => state.record.importOfferDismissed);
     const isEmpty = useNetworkState((state) => state.devices.length === 0);
     const hasNoNames = useNetworkState(selectHasNoNames);
     const hasRoom = useNetworkState(selectHasRoom);
     const dismiss = useCallback(
-        () => network.saveRecord({ importOfferDismissed: true }).catch(network.reportError),
-        [network],
+        () => network.saveRecord({ importOfferDismissed: true }).catch(toasts.showError),
+        [network, toasts],
     );
 
     useEffect(() => {
