@@ -35,4 +35,6 @@ module.exports = {
     projects: [logic, screensOn('ios'), screensOn('android')],
     // The first screen test of a cold run also compiles the app.
     testTimeout: 180_000,
+    // Each screen suite loads all of React Native, and on a small machine one process would run them all.
+    workerIdleMemoryLimit: '1500MB',
 };
