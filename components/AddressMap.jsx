@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { palette, spacing } from '../constants/theme';
 import { useAdapters } from '../hooks/useApp';
-import { ALL_ADDRESSES, freeAddresses } from '../utils/addresses';
+import { ALL_ADDRESSES, formatAddressRange, freeAddresses } from '../utils/addresses';
 import AddressMapCell, { cellLooks } from './AddressMapCell';
 import Row from './Row';
 import Segments from './Segments';
@@ -12,7 +12,7 @@ const RANGE_SIZE = 60;
 const RANGES = [0, 1, 2, 3].map((range) => ALL_ADDRESSES.slice(range * RANGE_SIZE, (range + 1) * RANGE_SIZE));
 const RANGE_OPTIONS = RANGES.map((addresses, value) => ({
     value,
-    label: `${addresses[0]}–${addresses.at(-1)}`,
+    label: formatAddressRange(addresses[0], addresses.at(-1)),
 }));
 const NARROWEST_FOR_SIX_COLUMNS = 340;
 

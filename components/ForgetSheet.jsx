@@ -2,16 +2,14 @@ import { AccessibilityInfo } from 'react-native';
 import useAction from '../hooks/useAction';
 import { useNetwork } from '../hooks/useNetwork';
 import { forgetDevices } from '../services/network/unbond';
+import { idsOf } from '../utils/ids';
 import ConfirmSheet from './ConfirmSheet';
 
 // Asks before removing `devices` that are no longer bonded.
 export default function ForgetSheet({ devices, onClose }) {
     const network = useNetwork();
     const { run, busy, error } = useAction(async () => {
-        await forgetDevices(
-            network,
-            devices.map((device) => device.id),
-        );
+        await forgetDevices(network, idsOf(devices));
         AccessibilityInfo.announceForAccessibility('Removed from this phone');
         onClose();
     });

@@ -22,7 +22,3 @@ export function useIsFull() {
     const bonds = useBonds();
     return useNetworkState(({ devices }) => nextFreeAddress(holdersAmong(devices, bonds)) === null);
 }
-
-export function useDeviceWithId(hwId) {
-    return useNetworkState((state) => state.devices.find((device) => device.hwId === hwId));
-}

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { selectIsConnected } from '../services/network/store';
+import { deviceWithId } from '../utils/devices';
 
 export const NetworkContext = createContext(null);
 
@@ -21,4 +22,8 @@ export function useIsConnected() {
 // Undefined once the device has been removed.
 export function useDevice(deviceId) {
     return useNetworkState((state) => state.devices.find((device) => device.id === deviceId));
+}
+
+export function useDeviceWithId(hwId) {
+    return useNetworkState((state) => deviceWithId(state.devices, hwId));
 }

@@ -8,6 +8,10 @@ export function isBonded(device) {
     return device.address !== null;
 }
 
+export function deviceWithId(devices, hwId) {
+    return devices.find((device) => device.hwId === hwId);
+}
+
 // True until the device has first told us its sensors and outputs.
 export function isUnread(device) {
     return device.needsEnumeration && device.sensors.length === 0 && device.outputs.length === 0;

@@ -1,10 +1,10 @@
 // The commands that a bond sends.
-import { isBonded } from '../../utils/devices';
+import { deviceWithId, isBonded } from '../../utils/devices';
 import { deletePendingBond, savePendingBond, setPendingHwId } from '../database/pendingBonds';
 import { meansUnreachable, unbondDevice } from '../network/unbond';
 
 export function bondedDeviceWithId(network, hwId) {
-    return network.bondedDevices().find((device) => device.hwId === hwId);
+    return deviceWithId(network.bondedDevices(), hwId);
 }
 
 const markInFlight = (network, bond) =>

@@ -1,12 +1,12 @@
 // The part of reconciling that gives each newly bonded device the name that was typed for it.
-import { isBonded } from '../../utils/devices';
+import { deviceWithId, isBonded } from '../../utils/devices';
 import { defaultDeviceName, freeName, givenName, nameHolder, nameKeysOf } from '../../utils/names';
 import { listDeviceNames } from '../database/deviceLookups';
 import { setNames } from '../database/devices';
 import { deletePendingBond, listPendingBonds, markSettled, setFoundHwId } from '../database/pendingBonds';
 
 function renamesFor({ source, hwId, name, replacesId }, devices) {
-    const device = devices.find((candidate) => candidate.hwId === hwId);
+    const device = deviceWithId(devices, hwId);
     if (!device || name === '') return [];
     // Nobody knew which device would answer the button, so one that has been here before keeps its name.
     if (source === 'manual' && !replacesId && givenName(device)) return [];

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { fillConnectForm } from '../../dev/drivePreview.js';
 import { startGateway } from '../../dev/gateway/gateway.js';
 import { servePreview } from '../../dev/servePreview.js';
 
@@ -26,12 +27,10 @@ export function tap(page, name, role = 'button') {
 }
 
 // From a fresh install to Home.
-export async function joinGateway(page, gateway, name = 'Riverside Office') {
+export async function joinGateway(page, gateway, name) {
     await page.goto('/');
     await tap(page, 'Connect to a network');
-    await page.getByLabel('Gateway host').fill(gateway.host);
-    await page.getByLabel('Port', { exact: true }).fill(String(gateway.port));
-    await page.getByLabel('Name (optional)').fill(name);
+    await fillConnectForm(page, gateway, name);
     await tap(page, 'Connect');
     await expect(page.getByLabel('Gateway connected')).toBeVisible();
 }

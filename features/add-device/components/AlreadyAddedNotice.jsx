@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import Notice from '../../../components/Notice';
-import { useBonds, useDeviceWithId } from '../../../hooks/useBonds';
+import { useBonds } from '../../../hooks/useBonds';
+import { useDeviceWithId } from '../../../hooks/useNetwork';
 import { bondName, isUnderWay } from '../../../services/bonding/bonds';
 import { isBonded } from '../../../utils/devices';
 

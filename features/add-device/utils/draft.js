@@ -1,5 +1,6 @@
 import { hasFailed, holdersAmong, suggestNext } from '../../../services/bonding/bonds';
 import { nextFreeAddress } from '../../../utils/addresses';
+import { deviceWithId } from '../../../utils/devices';
 import { givenName } from '../../../utils/names';
 
 // A failed bond's own address, or the next one if that has been taken since.
@@ -14,7 +15,7 @@ export function draftFor({ code, retryId, replacesId }, devices, bonds) {
     const failed = bonds.filter(hasFailed);
     const ownTry = failed.find((bond) => bond.hwId === code?.hwId);
     const earlierTry = ownTry ?? failed.find((bond) => bond.id === retryId);
-    const returning = devices.find((device) => device.hwId === code?.hwId);
+    const returning = deviceWithId(devices, code?.hwId);
     const replacedId = replacesId ?? ownTry?.replacesId;
     const replaced = devices.find((device) => device.id === replacedId && device !== returning);
 

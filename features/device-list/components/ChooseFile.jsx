@@ -6,7 +6,8 @@ import PillButton from '../../../components/PillButton';
 import ProblemNotice from '../../../components/ProblemNotice';
 import Screen from '../../../components/Screen';
 import SectionHeading from '../../../components/SectionHeading';
-import { FIRST_ADDRESS, LAST_ADDRESS, MAX_NAME_LENGTH } from '../../../constants/limits';
+import { MAX_NAME_LENGTH } from '../../../constants/limits';
+import { ADDRESS_RANGE_TEXT } from '../../../utils/addresses';
 
 // `refusal` is why the last file was no use.
 export default function ChooseFile({ refusal, chooseButton }) {
@@ -20,7 +21,7 @@ export default function ChooseFile({ refusal, chooseButton }) {
             <SectionHeading title="Columns" />
             <Card>
                 <FactRow label="ID" value="8 hex digits" />
-                <FactRow label="Address" value={`${FIRST_ADDRESS}–${LAST_ADDRESS}`} />
+                <FactRow label="Address" value={ADDRESS_RANGE_TEXT} />
                 <FactRow label="Name" value={`Up to ${MAX_NAME_LENGTH} characters`} />
             </Card>
             <Hint>Address or Name can be left out. An empty cell changes nothing.</Hint>

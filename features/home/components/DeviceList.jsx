@@ -6,6 +6,7 @@ import { palette, spacing } from '../../../constants/theme';
 import useIsWide from '../../../hooks/useIsWide';
 import { useNetwork, useNetworkState } from '../../../hooks/useNetwork';
 import { isBonded, searchDevices } from '../../../utils/devices';
+import { idsOf } from '../../../utils/ids';
 import DeviceCounts from './DeviceCounts';
 import DeviceLine from './DeviceLine';
 import UnbondedHeading from './UnbondedHeading';
@@ -38,7 +39,7 @@ const renderLine = ({ item: { Line, props } }) => (
 function useFoundIds(search, { bonded }) {
     return useNetworkState((state) => {
         const group = state.devices.filter((device) => isBonded(device) === bonded);
-        return searchDevices(group, search).map((device) => device.id);
+        return idsOf(searchDevices(group, search));
     });
 }
 

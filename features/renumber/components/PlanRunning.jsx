@@ -12,6 +12,7 @@ import Screen from '../../../components/Screen';
 import ThemedText from '../../../components/ThemedText';
 import useAnnouncement from '../../../hooks/useAnnouncement';
 import { useIsConnected, useNetworkState } from '../../../hooks/useNetwork';
+import { deviceWithId } from '../../../utils/devices';
 import { useRenumbering, useRenumberingState } from '../hooks/useRenumbering';
 import { arrivalsIn } from '../utils/planner';
 import { progressOf } from '../utils/planRows';
@@ -51,9 +52,7 @@ function Progress() {
 
 // Each row watches its own device, so a step redraws one row and not the list.
 function RunningRow(journey) {
-    const address = useNetworkState(
-        ({ devices }) => devices.find(({ hwId }) => hwId === journey.hwId)?.address,
-    );
+    const address = useNetworkState(({ devices }) => deviceWithId(devices, journey.hwId)?.address);
     const progress = useRenumberingState(({ run }) => progressOf(journey, address, run));
     return <PlanRow {...journey} {...progress} />;
 }

@@ -1,4 +1,5 @@
 import { selectIsConnected } from '../../../services/network/store';
+import { deviceWithId } from '../../../utils/devices';
 import { unmetTargets } from '../utils/planner';
 import { RenumberError } from './errors';
 import { moveDevice } from './moveDevice';
@@ -8,7 +9,7 @@ const LINK_LOST = {
     text: 'The link to the gateway dropped, so the plan went no further.',
 };
 
-const deviceWith = (network, hwId) => network.store.getState().devices.find((device) => device.hwId === hwId);
+const deviceWith = (network, hwId) => deviceWithId(network.store.getState().devices, hwId);
 
 function changedElsewhere(network, hwId) {
     return new RenumberError({

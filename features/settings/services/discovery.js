@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { markSeen } from '../../../services/database/devices';
 import { perNetwork } from '../../../services/network/perNetwork';
+import { idsOf } from '../../../utils/ids';
 
 const IDLE = { isRunning: false, result: null, error: null };
 
@@ -14,10 +15,7 @@ async function discover(network, gateway) {
     await network.refresh({ quiet: true });
 
     const idsWhere = (wasReached) =>
-        network
-            .bondedDevices()
-            .filter((device) => reached.includes(device.address) === wasReached)
-            .map((device) => device.id);
+        idsOf(network.bondedDevices().filter((device) => reached.includes(device.address) === wasReached));
     return { reachedIds: idsWhere(true), unreachedIds: idsWhere(false) };
 }
 
